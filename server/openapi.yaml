@@ -127,6 +127,7 @@ components:
     Timestamp:
       type: string
       description: ISO 8601 in UTC with milliseconds, so text order is time order.
+      format: date-time
       pattern: '^[1-9]\d{3}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$'
     TagId:
       type: string

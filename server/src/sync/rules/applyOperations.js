@@ -49,7 +49,13 @@ export function applyOperations(state, operations, user) {
     if (!state.results.has(operation.id)) {
       const result = evaluateOperation(state, operation, user);
       state.results.set(operation.id, result);
-      state.changes.operations.push({ operation, result, user });
+      state.changes.operations.push({
+        farmId: state.farmId,
+        receivedAt: state.now,
+        operation,
+        result,
+        user,
+      });
     }
   }
   return operations.map(operation => createOperationResult(state, operation));

@@ -3,9 +3,12 @@ import { writeBatch, writeBin } from './farmState.js';
 import { OK, createConflict } from './results.js';
 import { getLatest, isAfter } from './timestamps.js';
 
-function addBinToClosedBatch(state, bin, batch) {
+function addBinToClosedBatch(state, bin, batch, updatedAt) {
   if (batch.binIds.includes(bin.id)) {
-    return OK;
+    // A scan made after the bin's return is a new load, which this list lacks.
+    const isListedTrip =
+      bin.batchId === batch.id || isAfter(bin.returnedAt, updatedAt);
+    return isListedTrip ? OK : createConflict('batch_not_draft');
   }
   if (!batch.omittedBinIds.includes(bin.id)) {
     const omittedBinIds = [...batch.omittedBinIds, bin.id];
@@ -31,7 +34,7 @@ export function addBin(state, command) {
     return createConflict(bin ? 'batch_not_found' : 'bin_not_found');
   }
   if (batch.status !== 'draft') {
-    return addBinToClosedBatch(state, bin, batch);
+    return addBinToClosedBatch(state, bin, batch, command.updatedAt);
   }
   if (bin.status === 'dispatched') {
     return createConflict('bin_not_registered');

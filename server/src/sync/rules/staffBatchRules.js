@@ -32,6 +32,7 @@ function decideBatch(state, decision, status, rejectReason) {
     reason: rejectReason,
   });
   state.changes.decisions.push({
+    farmId: state.farmId,
     batchId,
     submissionNumber: batch.submissionCount,
     status,
