@@ -1,0 +1,43 @@
+import { useCallback } from 'react';
+import { useSelector } from 'react-redux';
+import { getBadgeStatus } from '../domain/syncBadge';
+import {
+  discardRefusedChanges,
+  listQueueEntries,
+  retryRefusedChanges,
+} from '../services/queueService';
+import { updateSyncStatus } from '../store/syncSlice';
+import { useRuntime } from './useRuntime';
+import { useServiceAction } from './useServiceAction';
+import { usePagedServiceQuery } from './useServiceQuery';
+
+/** Returns the whole sync state; see `syncSlice`. It changes with every scan. */
+export const useSyncStatus = () => useSelector(state => state.sync);
+
+/** Tells whether the device reports a network connection. */
+export const useIsConnected = () =>
+  useSelector(state => state.sync.isConnected);
+
+/** @returns {{status: 'synced'|'pending'|'error', pendingCount: number}} */
+export const useSyncBadge = () => ({
+  status: useSelector(state => getBadgeStatus(state.sync)),
+  pendingCount: useSelector(state => state.sync.pendingCount),
+});
+
+/** Paged query of `listQueueEntries`. */
+export const useQueueEntries = () =>
+  usePagedServiceQuery('queueEntries', listQueueEntries);
+
+/** Returns the user's controls over sync. None of them rejects. */
+export const useSyncActions = () => {
+  const { store, syncScheduler } = useRuntime();
+  return {
+    syncNow: syncScheduler.syncNow,
+    refreshConnectivity: syncScheduler.refreshConnectivity,
+    dismissPasswordRequest: useCallback(() => {
+      store.dispatch(updateSyncStatus({ isPasswordRequested: false }));
+    }, [store]),
+    retryRefusedChanges: useServiceAction(retryRefusedChanges),
+    discardRefusedChanges: useServiceAction(discardRefusedChanges),
+  };
+};
