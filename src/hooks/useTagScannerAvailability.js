@@ -28,8 +28,13 @@ export const useTagScannerAvailability = onAvailable => {
 
     checkAvailability();
     const unsubscribe = nfcReader.subscribeToAvailability(handleAvailability);
+    // The iOS NFC sheet closing is also an 'active' event, but not a return.
+    let wasInBackground = false;
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
+      if (appState === 'background') {
+        wasInBackground = true;
+      } else if (appState === 'active' && wasInBackground) {
+        wasInBackground = false;
         checkAvailability();
       }
     });
