@@ -1,11 +1,18 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const BLOCKED_PATH_PREFIXES = [
+  '.env',
+  'dev/certs/',
+  'screenshots/',
+  'server/.env',
+  'server/node_modules/',
+  'test-results/',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const createPrefixPattern = prefix =>
+  new RegExp(`^${path.join(__dirname, prefix).replace(/\W/g, '\\$&')}`);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: BLOCKED_PATH_PREFIXES.map(createPrefixPattern) },
+});
