@@ -1,11 +1,4 @@
-import assert from 'node:assert/strict';
-import { getSchemaValidator } from '../../src/apiContract.js';
-
-/** Asserts that `value` matches a component schema of openapi.yaml. */
-export function assertMatchesSchema(schemaName, value) {
-  const validate = getSchemaValidator(schemaName);
-  assert.ok(validate(value), JSON.stringify(validate.errors));
-}
+import { assertMatchesSchema } from './assertions.js';
 
 /** Sends a sign-in request. */
 export function postLogin(server, { username, password }) {
