@@ -1,4 +1,4 @@
 export { tones } from './colors';
 export { radii, shadows, sizes, spacing } from './metrics';
-export { typography } from './typography';
+export { getMaxFontScale, typography } from './typography';
 export { useTheme, useThemedStyles } from './useTheme';

@@ -10,6 +10,7 @@ export const spacing = {
   screenGutter: 16,
   cardPadding: 16,
   cardGap: 12,
+  buttonGap: 10,
 };
 
 export const radii = {

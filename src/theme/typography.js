@@ -91,3 +91,20 @@ export const typography = {
     letterSpacing: 0,
   },
 };
+
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+// Large type and unbreakable tag IDs would exceed a narrow screen at 200%.
+const MAX_FONT_SCALES = {
+  count: 1,
+  display: 1.3,
+  statValue: 1.5,
+  title: 1.6,
+  heading: 1.8,
+  tagId: 1.3,
+  tagIdSmall: 1.6,
+};
+
+/** Returns the largest system font scale that a typography `variant` follows. */
+export const getMaxFontScale = variant =>
+  MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE;

@@ -85,7 +85,7 @@ export default {
   },
   error: {
     load_title: 'This could not be loaded',
-    load_message: 'Your saved work is still on this phone. Try again.',
+    load_message: 'Your saved work is still on this phone.',
     not_saved: 'Not saved. Try again.',
     disk_full:
       'Not saved: this phone’s storage is full. Free some space and try again.',
@@ -102,6 +102,8 @@ export default {
     random_id:
       'That is not a bin tag. Keep bank cards and other phones away, then scan again.',
     tag_lost: 'The tag was not read. Hold the phone still against it.',
+    cancelled: 'Scanning was cancelled.',
+    background: 'Scanning stopped when you left the app.',
     timeout: 'Scanning timed out. Scan again when you are ready.',
     busy: 'NFC is busy. Wait a moment, then scan again.',
     failed: 'Scanning stopped unexpectedly. Scan again.',

@@ -91,7 +91,7 @@ export default {
   },
   error: {
     load_title: 'Nie udało się wczytać',
-    load_message: 'Zapisane dane są nadal w tym telefonie. Spróbuj ponownie.',
+    load_message: 'Zapisane dane są nadal w tym telefonie.',
     not_saved: 'Nie zapisano. Spróbuj ponownie.',
     disk_full:
       'Nie zapisano: pamięć telefonu jest pełna. Zwolnij miejsce i spróbuj ponownie.',
@@ -108,6 +108,8 @@ export default {
     random_id:
       'To nie jest tag skrzyni. Odsuń karty płatnicze i inne telefony, a potem zeskanuj ponownie.',
     tag_lost: 'Nie odczytano tagu. Przytrzymaj przy nim telefon nieruchomo.',
+    cancelled: 'Skanowanie zostało anulowane.',
+    background: 'Skanowanie zatrzymano po wyjściu z aplikacji.',
     timeout: 'Upłynął czas skanowania. Zeskanuj ponownie.',
     busy: 'NFC jest zajęte. Odczekaj chwilę i zeskanuj ponownie.',
     failed: 'Skanowanie zostało przerwane. Zeskanuj ponownie.',

@@ -88,8 +88,7 @@ export default {
   },
   error: {
     load_title: 'Nu s-a putut încărca',
-    load_message:
-      'Datele salvate sunt încă pe acest telefon. Încearcă din nou.',
+    load_message: 'Datele salvate sunt încă pe acest telefon.',
     not_saved: 'Nu s-a salvat. Încearcă din nou.',
     disk_full:
       'Nu s-a salvat: memoria telefonului este plină. Eliberează spațiu și încearcă din nou.',
@@ -107,6 +106,8 @@ export default {
     random_id:
       'Aceasta nu este o etichetă de ladă. Îndepărtează cardurile bancare și alte telefoane, apoi scanează din nou.',
     tag_lost: 'Eticheta nu a fost citită. Ține telefonul nemișcat pe ea.',
+    cancelled: 'Scanarea a fost anulată.',
+    background: 'Scanarea s-a oprit când ai ieșit din aplicație.',
     timeout: 'Timpul de scanare a expirat. Scanează din nou când ești gata.',
     busy: 'NFC este ocupat. Așteaptă puțin, apoi scanează din nou.',
     failed: 'Scanarea s-a oprit neașteptat. Scanează din nou.',

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useThemedStyles } from '../../theme';
+import IconButton from '../buttons/IconButton';
+import InputBox from './InputBox';
+
+/** A search input with a clear button. `label` is also its placeholder. */
+const SearchField = ({ label, value, onChangeText, ...inputProps }) => {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      icon="search"
+      value={value}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      accessory={
+        value !== '' && (
+          <IconButton
+            variant="plain"
+            icon="close-circle"
+            label={t('action.clear_search')}
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+      style={styles.box}
+      onChangeText={onChangeText}
+      {...inputProps}
+    />
+  );
+};
+
+export default SearchField;
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    box: { borderColor: colors.border },
+  });
