@@ -1,4 +1,8 @@
+import { runCleanups } from './cleanup';
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+afterEach(runCleanups);

@@ -1,0 +1,31 @@
+import Database from 'better-sqlite3-multiple-ciphers';
+import { rm } from 'node:fs/promises';
+
+/** Creates a `databaseDriver` for Node that writes SQLCipher 4's file format. */
+export const createSqliteDriver = filePath => ({
+  open: async hexKey => {
+    const database = new Database(filePath);
+    database.pragma("cipher = 'sqlcipher'");
+    database.pragma('legacy = 4');
+    database.pragma(`key = "x'${hexKey}'"`);
+    return {
+      execute: async (sql, parameters = []) => {
+        const statement = database.prepare(sql);
+        if (statement.reader) {
+          return statement.all(parameters);
+        }
+        statement.run(parameters);
+        return [];
+      },
+      close: async () => {
+        database.close();
+      },
+    };
+  },
+
+  deleteDatabase: async () => {
+    for (const suffix of ['', '-wal', '-shm']) {
+      await rm(filePath + suffix, { force: true });
+    }
+  },
+});
