@@ -79,7 +79,8 @@ CREATE TABLE batches (
   UNIQUE (farm_id, local_number)
 );
 CREATE INDEX batches_changed_at_idx ON batches (farm_id, changed_at);
-CREATE UNIQUE INDEX batches_open_dispatch_number_key ON batches (farm_id, fruit_dispatch_number)
+-- Not unique: one bulk write can move a number between rows. The submit rule enforces uniqueness.
+CREATE INDEX batches_open_dispatch_number_idx ON batches (farm_id, fruit_dispatch_number)
   WHERE status IN ('submitted', 'rejected');
 
 CREATE SEQUENCE bin_number_seq;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { hashPassword } from '../../src/auth/passwords.js';
+import { hashSync } from '@node-rs/argon2';
 import { insertRecords } from '../../src/database/recordMapping.js';
 import * as operations from './operations.js';
 import { signInDevice } from './testDevice.js';
@@ -12,7 +12,8 @@ const DISPLAY_NAMES = {
   harvester: 'Tom Bevan',
 };
 const password = randomUUID();
-const passwordHash = await hashPassword(password);
+// The minimum cost, because most tests sign in three times.
+const passwordHash = hashSync(password, { memoryCost: 8, timeCost: 1 });
 let farmCount = 0;
 
 async function insertRecord(pool, table, record) {

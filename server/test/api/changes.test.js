@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { assertFields } from '../support/assertions.js';
+import { addBin, createBatch, deleteBin } from '../support/operations.js';
+import { createTestFarm } from '../support/testFarm.js';
+import { useTestServer } from '../support/testServer.js';
+
+const server = useTestServer();
+
+async function createFarmWithTwoPages() {
+  const farm = await createTestFarm(server);
+  for (const binCount of [500, 499, 3, 2]) {
+    await farm.registerBins(binCount);
+  }
+  await farm.grower.push([createBatch(randomUUID())]);
+  return farm;
+}
+
+test('returns a usable cursor for an empty farm', async () => {
+  const farm = await createTestFarm(server);
+  const { nextCursor } = await farm.grower.pull();
+  const bins = await farm.registerBins(1);
+
+  assertFields(await farm.grower.pull(nextCursor), { bins });
+});
+
+test('returns nothing and keeps the cursor when nothing has changed', async () => {
+  const farm = await createTestFarm(server);
+  await farm.registerBins(1);
+  const { nextCursor } = await farm.grower.pull();
+
+  assertFields(await farm.grower.pull(nextCursor), {
+    bins: [],
+    batches: [],
+    nextCursor,
+    hasMore: false,
+    remainingCount: 0,
+  });
+});
+
+test('extends a page to the end of a transaction and counts the rest', async () => {
+  const { grower } = await createFarmWithTwoPages();
+
+  const page = await grower.pull();
+
+  assert.equal(page.bins.length, 1002);
+  assertFields(page, { batches: [], hasMore: true, remainingCount: 3 });
+});
+
+test('continues with bins and batches from the cursor', async () => {
+  const { grower } = await createFarmWithTwoPages();
+  const { nextCursor } = await grower.pull();
+
+  const { bins, batches, hasMore } = await grower.pull(nextCursor);
+
+  assert.deepEqual([bins.length, batches.length, hasMore], [2, 1, false]);
+});
+
+test('includes a deletion dated years before the cursor', async () => {
+  const farm = await createTestFarm(server);
+  const [bin] = await farm.registerBins(1);
+  const { nextCursor } = await farm.grower.pull();
+  await farm.grower.push([
+    deleteBin(bin.id, { updatedAt: '2020-01-01T00:00:00.000Z' }),
+  ]);
+
+  const { bins } = await farm.grower.pull(nextCursor);
+
+  assertFields(bins[0], { id: bin.id, deleted: true });
+});
+
+test('includes the draft that a moved bin has left', async () => {
+  const farm = await createTestFarm(server);
+  const [bin] = await farm.registerBins(1);
+  const [sourceId, targetId] = [randomUUID(), randomUUID()];
+  await farm.grower.push([
+    createBatch(sourceId),
+    createBatch(targetId),
+    addBin(bin.id, sourceId),
+  ]);
+  const { nextCursor } = await farm.grower.pull();
+  await farm.grower.push([addBin(bin.id, targetId)]);
+
+  const { batches } = await farm.grower.pull(nextCursor);
+
+  assert.deepEqual(batches.find(batch => batch.id === sourceId).binIds, []);
+});
+
+test('accepts a cursor whose colons are not percent-encoded', async () => {
+  const { grower } = await createTestFarm(server);
+
+  await grower.get('/sync/changes?since=2026-07-14T10:00:00.000Z').expect(200);
+});
+
+test('compresses a page and makes it uncacheable', async () => {
+  const farm = await createTestFarm(server);
+  await farm.registerBins(10);
+
+  const { headers } = await farm.grower
+    .get('/sync/changes')
+    .set('Accept-Encoding', 'gzip');
+
+  assertFields(headers, {
+    'content-encoding': 'gzip',
+    'cache-control': 'no-store',
+    etag: undefined,
+  });
+});
