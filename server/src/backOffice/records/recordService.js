@@ -1,0 +1,98 @@
+import { withTransaction } from '../../database/transaction.js';
+import { insertAuditEntry } from '../audit/auditRepository.js';
+import { createFieldError, requireFound } from '../http/errors.js';
+import { parseForm } from '../http/validation.js';
+import { lockRecord, saveRecord } from './recordRepository.js';
+
+/**
+ * Describes farms, accounts, bin types or staff, which are all created, edited
+ * and deactivated in the same way.
+ *
+ * @typedef {object} RecordType
+ * @property {string} table
+ * @property {string} label The user's word for one record.
+ * @property {string} path The URL path of the list.
+ * @property {string} nameField The field that names a record.
+ * @property {import('zod').ZodObject} editSchema The fields that can be edited.
+ * @property {Record<string, string>} auditedFields Labels by field name.
+ * @property {Record<string, object>} constraintErrors Field errors by constraint name.
+ * @property {Function} [assertCanDeactivate] Takes `(client, id, actor)` and throws to refuse.
+ */
+
+function describeChanges({ auditedFields }, previous, record) {
+  const formatValue = value => (value === '' ? '(blank)' : value);
+  return Object.entries(auditedFields)
+    .filter(([name]) => record[name] !== (previous?.[name] ?? ''))
+    .map(([name, label]) => {
+      const values = previous ? [previous[name], record[name]] : [record[name]];
+      return `${label}: ${values.map(formatValue).join(' → ')}`;
+    })
+    .join(' · ');
+}
+
+/**
+ * Creates a record, or changes the one with `id`, and audits the change.
+ *
+ * @param {import('../audit/auditRepository.js').ChangeContext} context
+ * @param {RecordType} type
+ * @param {{id?: string, fields: object, verb: string, assertAllowed?: Function}} change
+ *   `assertAllowed(client)` runs first in the transaction and throws to refuse.
+ * @returns {Promise<import('../http/forms.js').FormOutcome & {record: object}>}
+ */
+export async function writeRecord(context, type, change) {
+  const { id, fields, verb, assertAllowed } = change;
+  try {
+    return await withTransaction(context.pool, async client => {
+      await assertAllowed?.(client);
+      const previous =
+        id && requireFound(await lockRecord(client, type.table, id));
+      const record = await saveRecord(client, type.table, {
+        ...previous,
+        ...fields,
+      });
+      const action = `${verb} ${type.label}`;
+      const subject = record[type.nameField];
+      const path = `${type.path}/${record.id}`;
+      const detail = describeChanges(type, previous, record);
+      await insertAuditEntry(client, context, {
+        action,
+        subject,
+        path,
+        detail,
+      });
+      return { record, path, notice: `${action} ${subject}.` };
+    });
+  } catch (error) {
+    const fieldErrors = type.constraintErrors[error.constraint];
+    throw fieldErrors ? createFieldError(fieldErrors) : error;
+  }
+}
+
+/** Creates a record that has only editable fields. */
+export function createRecord(context, type, form) {
+  const fields = parseForm(type.editSchema, form);
+  return writeRecord(context, type, { fields, verb: 'Created' });
+}
+
+/** Changes a record's editable fields and ignores any others in `form`. */
+export function editRecord(context, type, id, form) {
+  const fields = parseForm(type.editSchema, form);
+  return writeRecord(context, type, { id, fields, verb: 'Updated' });
+}
+
+/** Deactivates a record, unless its type refuses. */
+export function deactivateRecord(context, type, id) {
+  return writeRecord(context, type, {
+    id,
+    fields: { active: false },
+    verb: 'Deactivated',
+    assertAllowed: client =>
+      type.assertCanDeactivate?.(client, id, context.actor),
+  });
+}
+
+/** Makes a deactivated record active again. */
+export function reactivateRecord(context, type, id) {
+  const fields = { active: true };
+  return writeRecord(context, type, { id, fields, verb: 'Reactivated' });
+}
