@@ -1,3 +1,4 @@
+import { normalizeUsername } from '../../server/src/auth/usernames';
 import { applyOperations } from '../../server/src/sync/rules';
 import { ApiError } from '../../src/api/ApiError';
 import { changeFarm, readChangePage } from './serverState';
@@ -33,7 +34,7 @@ export const createEndpoints = ({
   return {
     login({ username, password }) {
       const account = accounts.find(
-        candidate => candidate.username === username.trim().toLowerCase(),
+        candidate => candidate.username === normalizeUsername(username),
       );
       if (!account || account.password !== password) {
         throw createUnauthorizedError('invalid_credentials');

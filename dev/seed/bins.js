@@ -1,3 +1,4 @@
+import { generateTagId } from './generateTagId.js';
 import { createSeedId, SEED_REFERENCE } from './reference.js';
 
 const BIN_COUNT = 232;
@@ -20,13 +21,11 @@ const getBinType = binNumber => {
   return binNumber >= 72 && binNumber % 5 === 1 ? LARGE : STANDARD;
 };
 
-const createTagId = name => `04${createSeedId(name).slice(-12).toUpperCase()}`;
-
 const createBin = binNumber => ({
   id: createSeedId(`bin ${binNumber}`),
   binTypeId: getBinType(binNumber).id,
-  tagA: createTagId(`tag A ${binNumber}`),
-  tagB: createTagId(`tag B ${binNumber}`),
+  tagA: generateTagId(createSeedId(`tag A ${binNumber}`)),
+  tagB: generateTagId(createSeedId(`tag B ${binNumber}`)),
   notes: NOTES_BY_BIN_NUMBER[binNumber] ?? '',
 });
 

@@ -35,8 +35,16 @@ export const testOnEmptyDatabase = phoneTest.extend({
   stack: ({}, provide) => runWithStack(provide),
   baseURL: ({ stack }, provide) => provide(stack.url),
 
-  /** A second tab at desktop size, for the back office. */
-  officePage: async ({ context }, provide) => provide(await context.newPage()),
+  /** A second tab at desktop size, signed in to the back office. */
+  officePage: async ({ context, stack }, provide) => {
+    const page = await context.newPage();
+    await page.goto('/office');
+    await page.getByLabel('Username').fill(stack.staffAccount.username);
+    await page.getByLabel('Password').fill(stack.staffAccount.password);
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await page.getByRole('button', { name: 'Sign out' }).waitFor();
+    await provide(page);
+  },
 });
 
 /** Tests share a worker's stack and bin types. Each has its own empty `farm`. */

@@ -1,0 +1,68 @@
+import { del, get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import { createObservable } from '../../observable';
+
+const DATABASE_ENTRY = 'database';
+const KEY_ENTRY = 'databaseKey';
+
+const queryRows = (database, sql, params) => {
+  const [{ columns, values } = { values: [] }] = database.exec(sql, params);
+  return values.map(row =>
+    Object.fromEntries(columns.map((column, index) => [column, row[index]])),
+  );
+};
+
+/** Creates a `keyStore` in the idb-keyval store `storage`. */
+export const createBrowserKeyStore = storage => ({
+  readKey: async () => (await get(KEY_ENTRY, storage)) ?? null,
+  writeKey: hexKey => set(KEY_ENTRY, hexKey, storage),
+  deleteKey: () => del(KEY_ENTRY, storage),
+});
+
+/**
+ * Creates a `databaseDriver` on sql.js. `COMMIT` resolves after the file is in
+ * `storage`. The file is not encrypted, but opens only with its original key.
+ */
+export const createBrowserDatabaseDriver = async storage => {
+  const { Database } = await initSqlJs({ locateFile: () => '/sql.wasm' });
+  const committedFile = createObservable(await get(DATABASE_ENTRY, storage));
+
+  return {
+    async open(hexKey) {
+      const file = committedFile.getValue();
+      const database = new Database(file?.bytes.slice());
+      return {
+        async execute(sql, params) {
+          if (file && file.hexKey !== hexKey) {
+            throw new Error('file is not a database');
+          }
+          const rows = queryRows(database, sql, params);
+          if (sql === 'COMMIT') {
+            const nextFile = { hexKey, bytes: database.export() };
+            await set(DATABASE_ENTRY, nextFile, storage);
+            committedFile.setValue(nextFile);
+          }
+          return rows;
+        },
+        close: async () => database.close(),
+      };
+    },
+
+    async deleteDatabase() {
+      await del(DATABASE_ENTRY, storage);
+      committedFile.setValue(undefined);
+    },
+
+    subscribeToCommits: committedFile.subscribe,
+
+    /** Queries a copy of the committed file, outside the app's transactions. */
+    queryCommittedRows(sql) {
+      const database = new Database(committedFile.getValue()?.bytes.slice());
+      try {
+        return queryRows(database, sql);
+      } finally {
+        database.close();
+      }
+    },
+  };
+};

@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+/** Resolves `segments` against the repository root. */
+export const resolveProjectPath = (...segments) =>
+  path.resolve(import.meta.dirname, '../..', ...segments);
