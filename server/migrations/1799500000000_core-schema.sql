@@ -75,10 +75,14 @@ CREATE TABLE batches (
   last_rejected_at timestamptz(3),
   submission_count integer NOT NULL,
   changed_at timestamptz(3) NOT NULL,
-  PRIMARY KEY (farm_id, id),
-  UNIQUE (farm_id, local_number)
+  PRIMARY KEY (farm_id, id)
 );
-CREATE INDEX batches_changed_at_idx ON batches (farm_id, changed_at);
+-- The IS NOT NULL predicates here and on bins exclude no row. They keep foreign key checks on the
+-- primary key: without statistics for a farm, the planner would scan its whole range in these
+-- indexes for every row inserted.
+CREATE UNIQUE INDEX batches_local_number_key ON batches (farm_id, local_number)
+  WHERE local_number IS NOT NULL;
+CREATE INDEX batches_changed_at_idx ON batches (farm_id, changed_at) WHERE changed_at IS NOT NULL;
 -- Not unique: one bulk write can move a number between rows. The submit rule enforces uniqueness.
 CREATE INDEX batches_open_dispatch_number_idx ON batches (farm_id, fruit_dispatch_number)
   WHERE status IN ('submitted', 'rejected');
@@ -114,7 +118,7 @@ CREATE TABLE bins (
   CHECK (tag_a <> tag_b),
   CHECK ((status = 'registered') = (batch_id IS NULL))
 );
-CREATE INDEX bins_changed_at_idx ON bins (farm_id, changed_at);
+CREATE INDEX bins_changed_at_idx ON bins (farm_id, changed_at) WHERE changed_at IS NOT NULL;
 CREATE INDEX bins_batch_id_idx ON bins (farm_id, batch_id) WHERE batch_id IS NOT NULL;
 -- A transferred bin has one row on each farm that has held it, all with one code.
 CREATE INDEX bins_code_idx ON bins (code);
@@ -126,7 +130,6 @@ CREATE TABLE bin_tags (
   bin_id uuid NOT NULL,
   FOREIGN KEY (farm_id, bin_id) REFERENCES bins
 );
-CREATE INDEX bin_tags_bin_id_idx ON bin_tags (bin_id);
 
 -- One row for each successful submit. Only the decision columns ever change.
 CREATE TABLE submissions (
@@ -194,7 +197,7 @@ CREATE TABLE operation_results (
   resolved_at timestamptz(3),
   resolved_by_name text,
   resolution text,
-  PRIMARY KEY (farm_id, id)
+  PRIMARY KEY (id, farm_id)
 );
 CREATE INDEX operation_results_refused_submit_idx ON operation_results (received_at)
   WHERE action = 'submitBatch' AND status <> 'ok';

@@ -1,18 +1,24 @@
+import { isoTimestampTypes } from './isoTimestamps.js';
+
 function toCamelCase(columnName) {
   return columnName.replace(/_(.)/g, (match, letter) => letter.toUpperCase());
 }
 
-function toSnakeCase(fieldName) {
+/** Returns the column name of a record field. */
+export function toSnakeCase(fieldName) {
   return fieldName.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
-function zipObject(keys, values) {
-  const object = {};
-  keys.forEach((key, index) => {
-    const value = values[index];
-    object[key] = value instanceof Date ? value.toISOString() : value;
+function createObjects(keys, valueLists) {
+  // Copies of one template share a V8 shape, unlike objects built key by key.
+  const template = Object.fromEntries(keys.map(key => [key, null]));
+  return valueLists.map(values => {
+    const object = { ...template };
+    keys.forEach((key, index) => {
+      object[key] = values[index];
+    });
+    return object;
   });
-  return object;
 }
 
 /** Runs a query and returns its rows with camelCase keys and ISO timestamps. */
@@ -21,9 +27,10 @@ export async function queryRecords(client, text, values) {
     text,
     values,
     rowMode: 'array',
+    types: isoTimestampTypes,
   });
   const fieldNames = fields.map(field => toCamelCase(field.name));
-  return rows.map(row => zipObject(fieldNames, row));
+  return createObjects(fieldNames, rows);
 }
 
 function getUpsertClause(columns, keyColumns) {
@@ -50,11 +57,9 @@ export async function insertRecords(client, table, records, options = {}) {
   const { upsertKey, returning } = options;
   const fieldNames = Object.keys(records[0]);
   const columns = fieldNames.map(toSnakeCase);
-  const rows = records.map(record =>
-    zipObject(
-      columns,
-      fieldNames.map(fieldName => record[fieldName]),
-    ),
+  const rows = createObjects(
+    columns,
+    records.map(record => fieldNames.map(fieldName => record[fieldName])),
   );
   return queryRecords(
     client,

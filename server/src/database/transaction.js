@@ -3,7 +3,9 @@ const BEGIN_WRITE = `
   BEGIN ISOLATION LEVEL READ COMMITTED;
   SET LOCAL lock_timeout = '15s';
   SET LOCAL idle_in_transaction_session_timeout = '15s'`;
-const BEGIN_SNAPSHOT = 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY';
+const BEGIN_SNAPSHOT = `
+  BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY;
+  SET LOCAL TIME ZONE 'UTC'`;
 
 async function runTransaction(pool, beginStatement, callback) {
   const client = await pool.connect();

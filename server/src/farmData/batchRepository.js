@@ -16,7 +16,8 @@ export function findBatches(client, scope) {
      WHERE farm_id = $1 AND fruit_dispatch_number = ANY($4)
        AND status IN ('submitted', 'rejected')
      UNION
-     (SELECT * FROM batches WHERE farm_id = $1 ORDER BY local_number DESC LIMIT 1)`,
+     (SELECT * FROM batches WHERE farm_id = $1 AND local_number > 0
+      ORDER BY local_number DESC LIMIT 1)`,
     [farmId, batchIds, localNumbers, dispatchNumbers],
   );
 }

@@ -1,12 +1,9 @@
 import { createFarmState } from '../sync/rules/index.js';
 import { findBatches } from './batchRepository.js';
-import {
-  findBins,
-  findRegisteredTagIds,
-  reserveBinNumbers,
-} from './binRepository.js';
+import { findBins, reserveBinNumbers } from './binRepository.js';
 import { listBinTypes } from './binTypeRepository.js';
 import { findResults } from './resultRepository.js';
+import { findRegisteredTagIds } from './tagRepository.js';
 
 function indexById(records) {
   return new Map(records.map(record => [record.id, record]));

@@ -5,17 +5,11 @@ import { changeFarmData } from '../farmData/changeFarmData.js';
 import {
   countChanges,
   findPageEnd,
-  listChangedRecords,
+  listChanges,
 } from './changeFeedRepository.js';
 import { findPayloadError } from './payloadValidation.js';
-import {
-  applyOperations,
-  getOperationScope,
-  toBatchRecord,
-  toBinRecord,
-} from './rules/index.js';
+import { applyOperations, getOperationScope } from './rules/index.js';
 
-const PAGE_SIZE = 1000;
 const INITIAL_CURSOR = new Date(0).toISOString();
 const REFERENCE_VERSION_LENGTH = 12;
 const EMPTY_PAGE = { bins: [], batches: [], remainingCount: 0 };
@@ -48,11 +42,8 @@ async function getReferenceVersion(client, account) {
 }
 
 async function readPage(client, range) {
-  const bins = await listChangedRecords(client, 'bins', range);
-  const batches = await listChangedRecords(client, 'batches', range);
   return {
-    bins: bins.map(toBinRecord),
-    batches: batches.map(toBatchRecord),
+    ...(await listChanges(client, range)),
     remainingCount: await countChanges(client, range.farmId, range.until),
   };
 }
@@ -61,11 +52,7 @@ async function readPage(client, range) {
 export function getChanges(pool, account, since = INITIAL_CURSOR) {
   const farmId = account.farm.id;
   return withSnapshot(pool, async client => {
-    const { until, serverTime } = await findPageEnd(client, {
-      farmId,
-      since,
-      pageSize: PAGE_SIZE,
-    });
+    const { until, serverTime } = await findPageEnd(client, farmId, since);
     const page = until
       ? await readPage(client, { farmId, since, until })
       : EMPTY_PAGE;

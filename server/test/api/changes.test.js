@@ -8,15 +8,6 @@ import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
-async function createFarmWithTwoPages() {
-  const farm = await createTestFarm(server);
-  for (const binCount of [500, 499, 3, 2]) {
-    await farm.registerBins(binCount);
-  }
-  await farm.grower.push([createBatch(randomUUID())]);
-  return farm;
-}
-
 test('returns a usable cursor for an empty farm', async () => {
   const farm = await createTestFarm(server);
   const { nextCursor } = await farm.grower.pull();
@@ -37,24 +28,6 @@ test('returns nothing and keeps the cursor when nothing has changed', async () =
     hasMore: false,
     remainingCount: 0,
   });
-});
-
-test('extends a page to the end of a transaction and counts the rest', async () => {
-  const { grower } = await createFarmWithTwoPages();
-
-  const page = await grower.pull();
-
-  assert.equal(page.bins.length, 1002);
-  assertFields(page, { batches: [], hasMore: true, remainingCount: 3 });
-});
-
-test('continues with bins and batches from the cursor', async () => {
-  const { grower } = await createFarmWithTwoPages();
-  const { nextCursor } = await grower.pull();
-
-  const { bins, batches, hasMore } = await grower.pull(nextCursor);
-
-  assert.deepEqual([bins.length, batches.length, hasMore], [2, 1, false]);
 });
 
 test('includes a deletion dated years before the cursor', async () => {

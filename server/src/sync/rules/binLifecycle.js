@@ -1,4 +1,4 @@
-import { writeBatch, writeBin } from './farmState.js';
+import { claimTag, releaseTag, writeBatch, writeBin } from './farmState.js';
 import { getLatest } from './timestamps.js';
 
 /** Returns the stored bin, or undefined if it is missing or deleted. */
@@ -27,17 +27,16 @@ export function insertBin(state, fields, author) {
     ...fields,
   };
   writeBin(state, bin);
-  state.registeredTagIds.add(bin.tagA).add(bin.tagB);
-  state.changes.retaggedBins.add(bin);
+  claimTag(state, bin.tagA, bin.id);
+  claimTag(state, bin.tagB, bin.id);
 }
 
 /** Takes a bin out of its batch, marks it as deleted and frees its tags. */
 export function markBinDeleted(state, bin, updatedAt) {
   detachBin(state, bin, updatedAt);
   writeBin(state, bin, { deleted: true });
-  state.registeredTagIds.delete(bin.tagA);
-  state.registeredTagIds.delete(bin.tagB);
-  state.changes.retaggedBins.add(bin);
+  releaseTag(state, bin.tagA);
+  releaseTag(state, bin.tagB);
 }
 
 /** Makes a bin registered. A draft stops listing it; other batches keep their list. */

@@ -27,8 +27,9 @@ export function createFarmState(data) {
     ...data,
     changes: {
       bins: new Set(),
-      retaggedBins: new Set(),
       batches: new Set(),
+      releasedTags: [],
+      claimedTags: new Map(),
       submissions: [],
       decisions: [],
       operations: [],
@@ -55,6 +56,19 @@ export function writeBatch(state, batch, fields = {}) {
   assignFields(state, batch, fields);
   state.batches.set(batch.id, batch);
   state.changes.batches.add(batch);
+}
+
+/** Assigns a free tag ID to a bin. */
+export function claimTag(state, tagId, binId) {
+  state.registeredTagIds.add(tagId);
+  state.changes.claimedTags.set(tagId, { tagId, farmId: state.farmId, binId });
+}
+
+/** Frees a tag ID that one of this farm's bins holds. */
+export function releaseTag(state, tagId) {
+  state.registeredTagIds.delete(tagId);
+  state.changes.claimedTags.delete(tagId);
+  state.changes.releasedTags.push({ tagId, farmId: state.farmId });
 }
 
 /** Appends an event to a batch's timeline. */

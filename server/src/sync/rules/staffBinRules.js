@@ -1,5 +1,5 @@
 import { findActiveBin, insertBin, markBinDeleted } from './binLifecycle.js';
-import { writeBin } from './farmState.js';
+import { claimTag, releaseTag, writeBin } from './farmState.js';
 import { OK, createConflict, createPayloadError } from './results.js';
 
 const TAG_POSITIONS = ['tagA', 'tagB'];
@@ -50,9 +50,8 @@ export function replaceTag(state, { binId, position, tagId }) {
   if (state.registeredTagIds.has(tagId)) {
     return createConflict('duplicate_tag');
   }
-  state.registeredTagIds.delete(bin[position]);
-  state.registeredTagIds.add(tagId);
+  releaseTag(state, bin[position]);
+  claimTag(state, tagId, binId);
   writeBin(state, bin, { [position]: tagId, updatedAt: state.now });
-  state.changes.retaggedBins.add(bin);
   return OK;
 }
