@@ -29,11 +29,6 @@ const DevPanel = ({ standIns }) => {
     }
   };
 
-  const handleReset = async () => {
-    await standIns.eraseStorage();
-    window.parent.location.reload();
-  };
-
   return (
     <>
       <button
@@ -76,7 +71,7 @@ const DevPanel = ({ standIns }) => {
             ) : (
               <BackOfficeSection />
             )}
-            <button onClick={handleReset}>
+            <button onClick={standIns.eraseAndReload}>
               {fakeApi ? 'Erase the phone and reseed' : 'Erase the phone'}
             </button>
           </div>

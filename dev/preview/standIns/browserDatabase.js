@@ -27,10 +27,26 @@ export const createBrowserDatabaseDriver = async storage => {
   const { Database } = await initSqlJs({ locateFile: () => '/sql.wasm' });
   const committedFile = createObservable(await get(DATABASE_ENTRY, storage));
 
+  const loadCommittedCopy = () =>
+    new Database(committedFile.getValue()?.bytes.slice());
+
   return {
     async open(hexKey) {
       const file = committedFile.getValue();
-      const database = new Database(file?.bytes.slice());
+      let database = loadCommittedCopy();
+
+      const persistOrRollBack = async () => {
+        const nextFile = { hexKey, bytes: database.export() };
+        try {
+          await set(DATABASE_ENTRY, nextFile, storage);
+        } catch (error) {
+          database.close();
+          database = loadCommittedCopy();
+          throw error;
+        }
+        committedFile.setValue(nextFile);
+      };
+
       return {
         async execute(sql, params) {
           if (file && file.hexKey !== hexKey) {
@@ -38,9 +54,7 @@ export const createBrowserDatabaseDriver = async storage => {
           }
           const rows = queryRows(database, sql, params);
           if (sql === 'COMMIT') {
-            const nextFile = { hexKey, bytes: database.export() };
-            await set(DATABASE_ENTRY, nextFile, storage);
-            committedFile.setValue(nextFile);
+            await persistOrRollBack();
           }
           return rows;
         },
@@ -57,7 +71,7 @@ export const createBrowserDatabaseDriver = async storage => {
 
     /** Queries a copy of the committed file, outside the app's transactions. */
     queryCommittedRows(sql) {
-      const database = new Database(committedFile.getValue()?.bytes.slice());
+      const database = loadCommittedCopy();
       try {
         return queryRows(database, sql);
       } finally {

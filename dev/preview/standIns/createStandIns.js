@@ -16,10 +16,27 @@ import { captureDeviceOutput } from './deviceOutput';
 import { createFontScaleSetter } from './fontScale';
 import { createPersistentFakeApi } from './persistentFakeApi';
 
+const ERASE_REQUEST_ENTRY = 'eraseRequested';
 const DEFAULT_SETTINGS = {
   isConnected: true,
   nfcAvailability: 'available',
   presentedTagIds: [],
+};
+
+// Storage is erased on the next load, when the app cannot be in the middle of a write.
+const eraseAndReload = () => {
+  sessionStorage.setItem(ERASE_REQUEST_ENTRY, 'true');
+  window.parent.location.reload();
+};
+
+const openStorage = async storageName => {
+  const storage = createStore(storageName, 'entries');
+  if (sessionStorage.getItem(ERASE_REQUEST_ENTRY)) {
+    localStorage.removeItem(storageName);
+    await clear(storage);
+    sessionStorage.removeItem(ERASE_REQUEST_ENTRY);
+  }
+  return storage;
 };
 
 // localStorage is synchronous, so an immediate reload keeps a changed setting.
@@ -54,7 +71,7 @@ const createDeviceControls = storageName => {
  * @param {{backend: 'fake'|'server', storageName: string}} config
  */
 export const createStandIns = async ({ backend, storageName }) => {
-  const storage = createStore(storageName, 'entries');
+  const storage = await openStorage(storageName);
   const controls = createDeviceControls(storageName);
   const { api, fakeApi } =
     backend === 'fake'
@@ -77,10 +94,7 @@ export const createStandIns = async ({ backend, storageName }) => {
     ...captureDeviceOutput(),
     fakeApi,
     setFontScale: createFontScaleSetter(),
-    async eraseStorage() {
-      localStorage.removeItem(storageName);
-      await clear(storage);
-    },
+    eraseAndReload,
   };
   return { dependencies, standIns };
 };
