@@ -12,6 +12,9 @@ import { requireAccount } from './middleware/authentication.js';
 import { handleApiError } from './middleware/errorHandler.js';
 import { createSyncRouter } from './sync/syncRouter.js';
 
+// Holds a whole page of changes, which then needs one thread pool round trip.
+const COMPRESSION_CHUNK_BYTES = 96 * 1024;
+
 /** Creates the Express application: the back office and the JSON API. */
 export function createApp({ pool, config, logger }) {
   const authService = createAuthService({ pool, config });
@@ -22,7 +25,7 @@ export function createApp({ pool, config, logger }) {
 
   app.use(createRequestLogger(logger));
   app.use(helmet.strictTransportSecurity({ includeSubDomains: false }));
-  app.use(compression());
+  app.use(compression({ chunkSize: COMPRESSION_CHUNK_BYTES }));
 
   // Mounted first: the request validator responds 404 to undocumented paths.
   app.use('/office', createBackOfficeRouter({ pool, config, logger }));
