@@ -1,0 +1,35 @@
+import { Router } from 'express';
+import { listFarmOptions } from '../farms/farmRepository.js';
+import { createFormHandler } from '../http/forms.js';
+import { farmListQuerySchema, parseParameters } from '../http/validation.js';
+import { renderPage } from '../http/views.js';
+import { listBins, searchBins } from './binRepository.js';
+import { getBin, replaceBinTag } from './binService.js';
+
+/** Creates the routes under `/office/bins`. */
+export function createBinRouter(pool) {
+  async function showList(request, response) {
+    const query = parseParameters(farmListQuerySchema, request.query);
+    const [page, farmOptions] = await Promise.all([
+      query.q ? searchBins(pool, query) : listBins(pool, query),
+      listFarmOptions(pool),
+    ]);
+    renderPage(response, 'bins/list', { query, page, farmOptions });
+  }
+
+  async function showBin(request, response) {
+    const bin = await getBin(pool, request.params.code);
+    renderPage(response, 'bins/show', { bin });
+  }
+
+  const handleReplaceTag = createFormHandler(
+    pool,
+    showBin,
+    (context, { params, body }) => replaceBinTag(context, params.code, body),
+  );
+
+  return Router()
+    .get('/', showList)
+    .get('/:code', showBin)
+    .post('/:code/replace-tag', handleReplaceTag);
+}

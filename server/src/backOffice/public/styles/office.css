@@ -1,0 +1,17 @@
+@import '../fonts/plus-jakarta-sans/500.css';
+@import '../fonts/plus-jakarta-sans/600.css';
+@import '../fonts/plus-jakarta-sans/700.css';
+@import '../fonts/plus-jakarta-sans/800.css';
+@import '../fonts/jetbrains-mono/500.css';
+@import '../fonts/jetbrains-mono/700.css';
+@import 'theme.css';
+@import 'base.css';
+@import 'layout.css';
+@import 'sidebar.css';
+@import 'components.css';
+@import 'buttons.css';
+@import 'forms.css';
+@import 'tables.css';
+@import 'intake.css';
+@import 'trace.css';
+@import 'print.css';

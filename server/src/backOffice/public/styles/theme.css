@@ -1,0 +1,90 @@
+:root {
+  --background: #f5f8e9;
+  --surface: #ffffff;
+  --surface-muted: #eff4e0;
+  --progress-track: #e1eacb;
+  --border: #e1e9cd;
+  --border-strong: #788961;
+  --text-primary: #1d2611;
+  --text-secondary: #404f2a;
+  --text-placeholder: #586743;
+  --header-start: #2b4d21;
+  --header-end: #1e3b17;
+  --header-control: rgba(255, 255, 255, 0.14);
+  --header-divider: rgba(255, 255, 255, 0.18);
+  --header-inset: rgba(0, 0, 0, 0.22);
+  --on-header: #ffffff;
+  --on-header-muted: #e2f0c9;
+  --header-progress: #c6e58b;
+  --primary: #2b4d21;
+  --on-primary: #ffffff;
+  --primary-soft: #e4f0d0;
+  --tile-start: #5c9140;
+  --tile-end: #2b4d21;
+  --success: #17552a;
+  --success-soft: #ddf2dc;
+  --warning: #653e00;
+  --warning-soft: #fdedc3;
+  --info: #14477a;
+  --info-soft: #e0edfa;
+  --danger: #921a14;
+  --danger-soft: #fde9e5;
+  --neutral: #3a4530;
+  --neutral-soft: #eaeee1;
+  --plate: #ffffff;
+  --on-plate: #1d2611;
+  --lamp: #fad648;
+  --paper: #fff;
+  --on-paper: #000;
+  --paper-rule: #bbb;
+
+  --font-sans: 'Plus Jakarta Sans', system-ui, sans-serif;
+  --font-mono: 'JetBrains Mono', ui-monospace, monospace;
+  --radius-control: 14px;
+  --radius-button: 18px;
+  --radius-card: 20px;
+  --radius-header: 28px;
+  --radius-pill: 999px;
+  --touch-target: 48px;
+  --card-shadow: 0 3px 12px rgb(43 77 33 / 8%);
+}
+
+@media screen and (prefers-color-scheme: dark) {
+  :root {
+    color-scheme: dark;
+    --background: #0d130b;
+    --surface: #1a2416;
+    --surface-muted: #25321f;
+    --progress-track: #33432b;
+    --border: #2f3e28;
+    --border-strong: #7c9069;
+    --text-primary: #f0f5e6;
+    --text-secondary: #bccaaa;
+    --text-placeholder: #a3b391;
+    --header-start: #1f3818;
+    --header-end: #172b12;
+    --header-control: rgba(255, 255, 255, 0.1);
+    --header-divider: rgba(255, 255, 255, 0.14);
+    --header-inset: rgba(0, 0, 0, 0.3);
+    --on-header: #f0f5e6;
+    --on-header-muted: #c9dab0;
+    --header-progress: #b4d97c;
+    --primary: #b4d97c;
+    --on-primary: #12200b;
+    --primary-soft: #2a3d1f;
+    --tile-start: #548639;
+    --tile-end: #2f5423;
+    --success: #a5e3ae;
+    --success-soft: #1b3820;
+    --warning: #fad587;
+    --warning-soft: #41310e;
+    --info: #aed3f7;
+    --info-soft: #172f47;
+    --danger: #ffb8b0;
+    --danger-soft: #461c18;
+    --neutral: #d6dfc9;
+    --neutral-soft: #2e3928;
+    --plate: #25321f;
+    --on-plate: #f0f5e6;
+  }
+}
