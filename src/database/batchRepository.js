@@ -15,9 +15,12 @@ import { batchesTable } from './tables';
 const DRAFT_BINS = 'bins.batch_id = batches.id AND NOT bins.deleted';
 const FROZEN_BINS = 'bins.id IN (SELECT value FROM json_each(batches.bin_ids))';
 
-// A bin scanned into a deleted draft restores it on the server.
+const SUBMITS = "entity_id = batches.id AND action = 'submitBatch'";
+
+// A scan or a submit restores a deleted draft on the server.
 const IS_VISIBLE = `(batches.status <> 'draft' OR NOT batches.deleted
-  OR EXISTS (SELECT 1 FROM bins WHERE ${DRAFT_BINS}))`;
+  OR EXISTS (SELECT 1 FROM bins WHERE ${DRAFT_BINS})
+  OR EXISTS (SELECT 1 FROM operations WHERE ${SUBMITS}))`;
 
 const getWeightSubquery = condition => `(
   SELECT total(bin_types.capacity_kg) FROM bins
@@ -32,7 +35,7 @@ const SELECT_BATCHES = `
       ${getWeightSubquery(DRAFT_BINS)},
       ${getWeightSubquery(FROZEN_BINS)}) AS estimatedWeightKg,
     (SELECT iif(refusal IS NULL, 'queued', 'refused') FROM operations
-     WHERE entity_id = batches.id AND action = 'submitBatch'
+     WHERE ${SUBMITS}
      ORDER BY sequence DESC LIMIT 1) AS submitState
   FROM batches`;
 

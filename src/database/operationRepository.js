@@ -37,6 +37,14 @@ export const listRecordOperations = (connection, entityIds) =>
     [JSON.stringify(entityIds)],
   );
 
+/** Lists one record's stopped operations, in queue order. */
+export const listStoppedOperations = (connection, entityId) =>
+  operationsTable.select(
+    connection,
+    'WHERE entity_id = ? AND refusal IS NOT NULL ORDER BY sequence',
+    [entityId],
+  );
+
 /** Takes an operation out of the queue and stores the server's refusal. */
 export const stopOperation = (connection, operationId, refusal) =>
   connection.execute(

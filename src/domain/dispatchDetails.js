@@ -45,3 +45,7 @@ export const validateDispatchField = (field, typedValue) => {
     new RegExp(pattern).test(value);
   return isValid ? null : 'invalid_format';
 };
+
+/** Tells whether a typed value is too long to be stored, even in a draft. */
+export const isDispatchValueTooLong = (field, typedValue) =>
+  NORMALIZERS[field](typedValue).length > limits.batch[field].maxLength;

@@ -18,6 +18,10 @@ export const useSyncStatus = () => useSelector(state => state.sync);
 export const useIsConnected = () =>
   useSelector(state => state.sync.isConnected);
 
+/** Tells whether sync is waiting for the session-expired dialog to be shown. */
+export const useIsPasswordRequested = () =>
+  useSelector(state => state.sync.isPasswordRequested);
+
 /** @returns {{status: 'synced'|'pending'|'error', pendingCount: number}} */
 export const useSyncBadge = () => ({
   status: useSelector(state => getBadgeStatus(state.sync)),
@@ -32,8 +36,16 @@ export const useQueueEntries = () =>
 export const useSyncActions = () => {
   const { store, syncScheduler } = useRuntime();
   return {
-    syncNow: syncScheduler.syncNow,
-    refreshConnectivity: syncScheduler.refreshConnectivity,
+    /** Resolves to the sync state after the cycle. */
+    syncNow: async () => {
+      await syncScheduler.syncNow();
+      return store.getState().sync;
+    },
+    /** Asks the device again, and resolves to whether it is connected. */
+    checkConnection: async () => {
+      await syncScheduler.refreshConnectivity();
+      return store.getState().sync.isConnected;
+    },
     dismissPasswordRequest: useCallback(() => {
       store.dispatch(updateSyncStatus({ isPasswordRequested: false }));
     }, [store]),

@@ -6,8 +6,8 @@ import {
   listRecentHaulierNames,
 } from '../database/batchRepository';
 import { listBinsByIds, listBinsInBatch } from '../database/binRepository';
-import { listRecordOperations } from '../database/operationRepository';
-import { isStopped, isSubmit } from '../domain/operations';
+import { listStoppedOperations } from '../database/operationRepository';
+import { isSubmit } from '../domain/operations';
 import { validateSubmission } from '../domain/submission';
 import { findReplacement } from './duplicateBinService';
 
@@ -35,8 +35,8 @@ const readRefusedSubmit = async (connection, batch) => {
   if (batch.submitState !== 'refused') {
     return null;
   }
-  const operations = await listRecordOperations(connection, [batch.id]);
-  const operation = operations.filter(isStopped).findLast(isSubmit);
+  const operations = await listStoppedOperations(connection, batch.id);
+  const operation = operations.findLast(isSubmit);
   const missingBinIds = operation.payload.binIds.filter(
     binId => !batch.binIds.includes(binId),
   );

@@ -1,10 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import { getNextLocalNumber } from '../database/batchRepository';
 import { listBinsInBatch } from '../database/binRepository';
-import { listRecordOperations } from '../database/operationRepository';
+import { listStoppedOperations } from '../database/operationRepository';
 import { normalizeDispatchDetails } from '../domain/dispatchDetails';
 import limits from '../domain/limits.json';
-import { isCreation, isStopped, isSubmit } from '../domain/operations';
+import { isCreation, isSubmit } from '../domain/operations';
 import { RuleError } from '../domain/RuleError';
 import { getSubmission, isSameSubmission } from '../domain/submission';
 import { assertMaxLengths, getChangedValues } from '../domain/textInput';
@@ -16,9 +16,6 @@ import {
 import { readBatchDetail } from './batchQueryService';
 import { createRemoveChange } from './loadingService';
 import { assertPermission, requireBatch, runLocalWrite } from './localWrite';
-
-const listStoppedOperations = async (connection, batchId) =>
-  (await listRecordOperations(connection, [batchId])).filter(isStopped);
 
 /** @returns {Promise<{batchId: string}>} The new, empty draft. */
 export const createBatch = runtime =>
@@ -47,7 +44,7 @@ export const editBatch = (runtime, { batchId, ...details }) =>
     }
   });
 
-/** Deletes a draft and releases the bins that this device shows in it. */
+/** Deletes a draft with its refused changes, and releases the bins that this device shows in it. */
 export const deleteBatch = (runtime, { batchId }) =>
   runLocalWrite(runtime, async transaction => {
     const { connection, user } = transaction;
@@ -56,9 +53,11 @@ export const deleteBatch = (runtime, { batchId }) =>
     const bins = await listBinsInBatch(connection, batchId);
     await enqueueOperations(transaction, bins.map(createRemoveChange));
 
-    if ((await listStoppedOperations(connection, batchId)).some(isCreation)) {
+    const stoppedOperations = await listStoppedOperations(connection, batchId);
+    if (stoppedOperations.some(isCreation)) {
       await discardLocalRecords(connection, [batchId]);
     } else {
+      await discardOperations(connection, stoppedOperations);
       await enqueueOperations(transaction, [
         { action: 'deleteBatch', entityId: batchId },
       ]);

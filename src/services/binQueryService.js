@@ -5,10 +5,9 @@ import {
   listBins,
 } from '../database/binRepository';
 import { listActiveBinTypes } from '../database/binTypeRepository';
-import { listRecordOperations } from '../database/operationRepository';
+import { listStoppedOperations } from '../database/operationRepository';
 import { getSetting } from '../database/settingsRepository';
 import { parseBinSearch } from '../domain/binSearch';
-import { isStopped } from '../domain/operations';
 import { findReplacement } from './duplicateBinService';
 
 /**
@@ -21,10 +20,13 @@ export const getBinDetail = ({ database }, { binId }) =>
     if (!bin) {
       return null;
     }
-    const operations = await listRecordOperations(connection, [binId]);
+    const [refusedOperation = null] = await listStoppedOperations(
+      connection,
+      binId,
+    );
     return {
       ...bin,
-      refusedOperation: operations.find(isStopped) ?? null,
+      refusedOperation,
       replacement: await findReplacement(connection, bin),
     };
   });

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { findBatchById } from '../database/batchRepository';
 import { findBinByTagId } from '../database/binRepository';
+import { listStoppedOperations } from '../database/operationRepository';
 import { saveSettings } from '../database/settingsRepository';
 import limits from '../domain/limits.json';
 import { RuleError } from '../domain/RuleError';
@@ -9,7 +10,11 @@ import {
   getChangedValues,
   normalizeText,
 } from '../domain/textInput';
-import { discardLocalRecords, enqueueOperations } from '../sync/operationQueue';
+import {
+  discardLocalRecords,
+  discardOperations,
+  enqueueOperations,
+} from '../sync/operationQueue';
 import { addBinInTransaction } from './loadingService';
 import { assertPermission, requireBin, runLocalWrite } from './localWrite';
 
@@ -112,6 +117,10 @@ export const deleteBin = (runtime, { binId }) =>
     }
     assertPermission(transaction.user, 'deleteBin');
     assertRegistered(bin);
+    await discardOperations(
+      transaction.connection,
+      await listStoppedOperations(transaction.connection, binId),
+    );
     await enqueueOperations(transaction, [
       { action: 'deleteBin', entityId: binId },
     ]);

@@ -8,6 +8,7 @@ import {
   listBatchesNeedingAttention,
 } from '../database/batchRepository';
 import { countBinsByStatus } from '../database/binRepository';
+import { hasPermission } from '../domain/permissions';
 import { sumBy } from '../utils/collections';
 
 const CHART_DAY_COUNT = 7;
@@ -34,13 +35,18 @@ const readDispatchDays = async (connection, nowMs) => {
 /**
  * Returns everything that Home shows. `dispatchDays` are the last seven days in
  * the device's time zone, oldest first. `attentionBatches` are rejected or have
- * a `submitState`.
+ * a `submitState`; they are listed only for roles that can act on them.
  */
-export const getHomeSummary = ({ clock, database }) =>
+export const getHomeSummary = ({ clock, database, store }) =>
   database.read(async connection => ({
     binCounts: await countBinsByStatus(connection),
     batchCounts: await countBatchesByStatus(connection),
     dispatchDays: await readDispatchDays(connection, clock.now()),
     latestDraft: await findLatestDraft(connection),
-    attentionBatches: await listBatchesNeedingAttention(connection),
+    attentionBatches: hasPermission(
+      store.getState().session.user?.role,
+      'submitBatch',
+    )
+      ? await listBatchesNeedingAttention(connection)
+      : [],
   }));

@@ -44,6 +44,10 @@ export const lightColors = {
   onPlate: '#1D2611',
   headerInset: 'rgba(0,0,0,0.22)',
   scrim: 'rgba(12,20,8,0.62)',
+  lorryCab: '#2B4D21',
+  lorryChassis: '#1D2611',
+  lorryLamp: '#FAD648',
+  lorryLoad: '#5C9140',
 };
 
 export const darkColors = {
@@ -92,6 +96,10 @@ export const darkColors = {
   onPlate: '#F0F5E6',
   headerInset: 'rgba(0,0,0,0.30)',
   scrim: 'rgba(0,0,0,0.68)',
+  lorryCab: '#5F8A41',
+  lorryChassis: '#7C9069',
+  lorryLamp: '#FAD648',
+  lorryLoad: '#9CC765',
 };
 
 /** The foreground and background colour names of each semantic tone. */

@@ -89,6 +89,15 @@ export default {
     not_saved: 'Not saved. Try again.',
     disk_full:
       'Not saved: this phone’s storage is full. Free some space and try again.',
+    batch_not_draft: 'Not saved: this batch has already been submitted.',
+    batch_not_found: 'Not saved: this batch has been deleted.',
+    batch_changed:
+      'Not submitted: this batch has just changed. Check it again.',
+    bin_not_found: 'Not saved: this bin has been deleted.',
+    bin_not_registered: 'Not saved: this bin is now in a batch.',
+    duplicate_tag:
+      'Not saved: another phone has just registered one of these tags.',
+    forbidden: 'Not saved: your account is not allowed to do this.',
   },
   nfc: {
     off_title: 'NFC is off',
@@ -107,5 +116,14 @@ export default {
     timeout: 'Scanning timed out. Scan again when you are ready.',
     busy: 'NFC is busy. Wait a moment, then scan again.',
     failed: 'Scanning stopped unexpectedly. Scan again.',
+  },
+  deleted_record: {
+    title: 'This has been deleted',
+    message: 'It is no longer in your farm’s records. Go back to carry on.',
+  },
+  discard_prompt: {
+    title: 'Leave without saving?',
+    message: 'What you scanned or typed here will be lost.',
+    cancel: 'Carry on',
   },
 };

@@ -95,6 +95,15 @@ export default {
     not_saved: 'Nie zapisano. Spróbuj ponownie.',
     disk_full:
       'Nie zapisano: pamięć telefonu jest pełna. Zwolnij miejsce i spróbuj ponownie.',
+    batch_not_draft: 'Nie zapisano: partia została już zgłoszona.',
+    batch_not_found: 'Nie zapisano: partia została usunięta.',
+    batch_changed:
+      'Nie zgłoszono: partia właśnie się zmieniła. Sprawdź ją ponownie.',
+    bin_not_found: 'Nie zapisano: skrzynia została usunięta.',
+    bin_not_registered: 'Nie zapisano: skrzynia jest już w partii.',
+    duplicate_tag:
+      'Nie zapisano: inny telefon właśnie zarejestrował jeden z tych tagów.',
+    forbidden: 'Nie zapisano: Twoje konto nie ma do tego uprawnień.',
   },
   nfc: {
     off_title: 'NFC jest wyłączone',
@@ -113,5 +122,14 @@ export default {
     timeout: 'Upłynął czas skanowania. Zeskanuj ponownie.',
     busy: 'NFC jest zajęte. Odczekaj chwilę i zeskanuj ponownie.',
     failed: 'Skanowanie zostało przerwane. Zeskanuj ponownie.',
+  },
+  deleted_record: {
+    title: 'Ten wpis został usunięty',
+    message: 'Nie ma go już w danych gospodarstwa. Wróć, aby kontynuować.',
+  },
+  discard_prompt: {
+    title: 'Wyjść bez zapisywania?',
+    message: 'To, co tu zeskanowano lub wpisano, przepadnie.',
+    cancel: 'Kontynuuj',
   },
 };

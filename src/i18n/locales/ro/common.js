@@ -92,6 +92,14 @@ export default {
     not_saved: 'Nu s-a salvat. Încearcă din nou.',
     disk_full:
       'Nu s-a salvat: memoria telefonului este plină. Eliberează spațiu și încearcă din nou.',
+    batch_not_draft: 'Nesalvat: lotul a fost deja trimis.',
+    batch_not_found: 'Nesalvat: lotul a fost șters.',
+    batch_changed: 'Netrimis: lotul tocmai s-a modificat. Verifică-l din nou.',
+    bin_not_found: 'Nesalvat: lada a fost ștearsă.',
+    bin_not_registered: 'Nesalvat: lada este acum într-un lot.',
+    duplicate_tag:
+      'Nesalvat: alt telefon tocmai a înregistrat una dintre etichete.',
+    forbidden: 'Nesalvat: contul tău nu are voie să facă acest lucru.',
   },
   nfc: {
     off_title: 'NFC este oprit',
@@ -111,5 +119,14 @@ export default {
     timeout: 'Timpul de scanare a expirat. Scanează din nou când ești gata.',
     busy: 'NFC este ocupat. Așteaptă puțin, apoi scanează din nou.',
     failed: 'Scanarea s-a oprit neașteptat. Scanează din nou.',
+  },
+  deleted_record: {
+    title: 'Înregistrarea a fost ștearsă',
+    message: 'Nu mai este în evidența fermei. Mergi înapoi pentru a continua.',
+  },
+  discard_prompt: {
+    title: 'Ieși fără să salvezi?',
+    message: 'Ce ai scanat sau ai scris aici se va pierde.',
+    cancel: 'Continuă',
   },
 };

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyListView,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../components';
+import { useBinTypeOptions } from '../../hooks/binHooks';
+import { useSyncStatus } from '../../hooks/syncHooks';
+import RecordLoader from '../common/RecordLoader';
+import { useSyncNow } from '../common/useSyncNow';
+import RegistrationForm from './RegistrationForm';
+
+const NoBinTypesScreen = ({ onBack }) => {
+  const { t } = useTranslation('registerBin');
+  const { isSyncing } = useSyncStatus();
+  const handleSyncNow = useSyncNow();
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader title={t('common:action.register_bin')} onBack={onBack} />
+      }
+      footer={
+        <Button
+          icon="sync"
+          label={t('common:action.sync_now')}
+          isBusy={isSyncing}
+          onPress={handleSyncNow}
+        />
+      }
+    >
+      <EmptyListView
+        icon="cloud-download-outline"
+        title={t('no_types.title')}
+        message={t('no_types.message')}
+      />
+    </ScreenLayout>
+  );
+};
+
+/**
+ * Registers a bin. The optional route params are `binTypeId`, which skips the
+ * first step, and `tagA` with `batchId` for an unknown tag met while loading.
+ */
+const RegisterBinScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+
+  return (
+    <RecordLoader query={useBinTypeOptions()} title={t('action.register_bin')}>
+      {options =>
+        options.binTypes.length > 0 ? (
+          <RegistrationForm
+            binTypeOptions={options}
+            presets={route.params ?? {}}
+          />
+        ) : (
+          <NoBinTypesScreen onBack={navigation.goBack} />
+        )
+      }
+    </RecordLoader>
+  );
+};
+
+export default RegisterBinScreen;

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  EmptyListView,
+  ScreenHeader,
+  ScreenLayout,
+} from '../../components';
+import { isStopped } from '../../domain/operations';
+import { useQueueEntries, useSyncStatus } from '../../hooks/syncHooks';
+import CurrentSyncBadge from '../common/CurrentSyncBadge';
+import DownloadProgressCard from '../common/DownloadProgressCard';
+import { getPagedListProps } from '../common/getPagedListProps';
+import { useLastSyncText } from '../common/useLastSyncText';
+import { useSyncNow } from '../common/useSyncNow';
+import { usePasswordPrompt } from '../SignIn/usePasswordPrompt';
+import RefusedEntryCard from './RefusedEntryCard';
+import SyncStatePanel from './SyncStatePanel';
+import WaitingEntryRow from './WaitingEntryRow';
+
+const isRefused = entry => entry.operations.some(isStopped);
+
+/** What is waiting to be sent and what was refused, one entry for each bin or batch. */
+const SyncDetailsScreen = ({ navigation }) => {
+  const { t } = useTranslation('sync');
+  const query = useQueueEntries();
+  const { isSyncing, downloadProgress } = useSyncStatus();
+  const lastSyncText = useLastSyncText();
+  const handleSyncNow = useSyncNow();
+  usePasswordPrompt();
+
+  const renderEntry = ({ item, index }) =>
+    isRefused(item) ? (
+      <RefusedEntryCard entry={item} />
+    ) : (
+      <WaitingEntryRow
+        entry={item}
+        isFirst={index === 0 || isRefused(query.data[index - 1])}
+        isLast={index === query.data.length - 1}
+      />
+    );
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t('title')}
+          subtitle={lastSyncText}
+          chip={<CurrentSyncBadge />}
+          onBack={navigation.goBack}
+        >
+          <SyncStatePanel />
+        </ScreenHeader>
+      }
+      listProps={{
+        ...getPagedListProps(query, {
+          renderItem: renderEntry,
+          emptyView: (
+            <EmptyListView
+              icon="cloud-done"
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
+          ),
+        }),
+        rowGap: 0,
+      }}
+      footer={
+        <Button
+          icon="sync"
+          label={t('common:action.sync_now')}
+          isBusy={isSyncing}
+          onPress={handleSyncNow}
+        />
+      }
+    >
+      {downloadProgress && <DownloadProgressCard />}
+    </ScreenLayout>
+  );
+};
+
+export default SyncDetailsScreen;

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../components';
+import { useSyncActions } from '../../hooks/syncHooks';
+
+/** Returns a press handler that syncs and then says how it went. */
+export const useSyncNow = () => {
+  const { t } = useTranslation('sync');
+  const { showToast } = useToast();
+  const { syncNow } = useSyncActions();
+
+  return async () => {
+    const { failureKind, isSessionExpired, lastSyncAt } = await syncNow();
+    if (failureKind) {
+      showToast({ tone: 'warning', message: t('result.failed') });
+    } else if (lastSyncAt && !isSessionExpired) {
+      showToast({ message: t('result.finished') });
+    }
+  };
+};
