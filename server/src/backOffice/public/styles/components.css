@@ -133,17 +133,14 @@
   border-radius: 50%;
 }
 
-.credentials dt {
-  font-weight: 700;
-}
-
-.credentials dd {
-  margin-top: 6px;
+.credential {
+  width: 100%;
+  border: 0;
+  color: inherit;
   padding: 14px 18px;
   border-radius: var(--radius-control);
   background: var(--surface-muted);
   font: 700 1.5rem var(--font-mono);
-  user-select: all;
 }
 
 .tone-primary {

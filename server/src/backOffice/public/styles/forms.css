@@ -31,6 +31,18 @@ legend {
   font-size: 1rem;
 }
 
+select.input {
+  padding-right: 36px;
+  appearance: none;
+  text-overflow: ellipsis;
+  background: conic-gradient(
+      from -45deg at bottom,
+      currentColor 90deg,
+      transparent 0
+    )
+    right 16px center / 12px 6px no-repeat var(--surface);
+}
+
 textarea.input {
   resize: vertical;
 }

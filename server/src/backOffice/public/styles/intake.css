@@ -30,19 +30,23 @@
 
 .load-summary {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
   gap: 16px 20px;
   padding: 16px 24px 16px 20px;
 }
 
 .load-summary .lorry {
-  width: 218px;
+  flex: 0 100 218px;
+  min-width: 130px;
+}
+
+.load-size {
+  flex: none;
 }
 
 .facts {
   display: flex;
-  flex: 1 1 500px;
+  flex: auto;
   align-items: start;
   justify-content: space-between;
   gap: 12px 20px;
@@ -74,6 +78,11 @@
 
 .manifest [open] .icon {
   rotate: 180deg;
+}
+
+/* With bins ticked, a press on "Return all bins" would be a mistake. */
+.content:has([name='binIds']:checked) button[value='all'] {
+  display: none;
 }
 
 .divider {
@@ -145,6 +154,10 @@
   /* The haulier column. */
   .submission-table tr > :nth-child(3) {
     display: none;
+  }
+
+  .load-summary {
+    flex-wrap: wrap;
   }
 
   .facts {

@@ -9,23 +9,26 @@
   margin: 16px auto;
 }
 
-/* Sixty dense rows and the longest details fit the 277 mm between the margins. */
+/* The sheet has the height of the page, and the rows share what the details leave. */
 .sheet {
+  --surface: var(--paper);
+  --surface-muted: var(--paper);
   --text-secondary: var(--on-paper);
   --border: var(--paper-rule);
-  --row-height: 5mm;
+  --row-capacity: 32;
+  display: flex;
+  flex-direction: column;
+  height: 296mm;
   padding: 10mm;
   background: var(--paper);
   box-shadow: var(--card-shadow);
   color: var(--on-paper);
-  font-size: 9pt;
-  line-height: 1.25;
+  font-size: 8pt;
+  line-height: 1.1;
 }
 
 .sheet-dense {
-  --row-height: 3.1mm;
-  font-size: 7.5pt;
-  line-height: 1.1;
+  --row-capacity: 62;
 }
 
 .sheet h1 {
@@ -43,7 +46,7 @@
 .sheet dl {
   display: grid;
   grid-template-columns: auto minmax(0, 1fr);
-  gap: 0.5mm 4mm;
+  gap: 0.8mm 4mm;
   margin-block: 2mm;
 }
 
@@ -51,12 +54,18 @@
   font-weight: 700;
 }
 
+.sheet .table-scroll {
+  flex: 1;
+  overflow: visible;
+  container-type: size;
+}
+
 .sheet tr,
 .sheet tr > :is(th, td) {
+  --row-height: calc(100cqh / var(--row-capacity));
   height: var(--row-height);
   padding: 0 3mm 0 0;
-  background: none;
-  font-size: inherit;
+  font-size: min(9pt, var(--row-height) * 0.8);
   line-height: 1;
   white-space: nowrap;
 }
@@ -66,20 +75,16 @@
 }
 
 .sheet-bin-type {
-  width: 45%;
+  width: 36%;
   max-width: 0;
   overflow-x: clip;
   text-overflow: ellipsis;
 }
 
-.sheet .table-scroll {
-  overflow: visible;
-}
-
 .sheet footer {
   display: flex;
   gap: 8mm;
-  margin-top: 9mm;
+  margin-top: 7mm;
 }
 
 .sheet footer span {
@@ -100,6 +105,7 @@
   }
 
   .sheet {
+    height: 276mm;
     margin: 0;
     padding: 0;
     box-shadow: none;

@@ -95,7 +95,12 @@
   color: var(--on-header-muted);
   font-size: 0.8125rem;
   font-weight: 600;
-  overflow-wrap: anywhere;
+}
+
+.sidebar-user :is(a, strong) {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .sidebar-user strong {
@@ -148,7 +153,7 @@
   .badge {
     position: absolute;
     top: 4px;
-    left: calc(50% + 12px);
+    left: calc(50% + 10px);
   }
 
   .sidebar-user {

@@ -33,6 +33,7 @@ thead th {
 
 tbody tr {
   height: 62px;
+  background: var(--surface);
 }
 
 tbody tr + tr {
@@ -55,7 +56,11 @@ td code {
   width: 48%;
 }
 
+/* Stays in view when long values make the table scroll. */
 .row-link {
+  position: sticky;
+  right: 0;
+  background: inherit;
   width: 1%;
   text-align: right;
 }

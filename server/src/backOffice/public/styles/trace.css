@@ -95,6 +95,10 @@
   margin-top: 4px;
 }
 
+.trip-driver {
+  display: inline-block;
+}
+
 .stage-submitted {
   --stage-color: var(--info);
 }
@@ -108,4 +112,10 @@
   padding-top: 10px;
   border-top: 1px solid var(--border);
   font-variant-numeric: tabular-nums;
+}
+
+@media (width < 960px) {
+  .bin-picture {
+    display: none;
+  }
 }
