@@ -2,18 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertFields } from '../support/assertions.js';
-import {
-  addBin,
-  createBatch,
-  deleteBatch,
-  deleteBin,
-  editBatch,
-  editBin,
-  registerBin,
-  removeBin,
-  reopenBatch,
-  submitBatch,
-} from '../support/operations.js';
+import * as syncOps from '../support/operations.js';
 import { createTestFarm } from '../support/testFarm.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -21,16 +10,16 @@ const server = useTestServer();
 
 const recordId = randomUUID();
 const OPERATIONS = {
-  registerBin: registerBin(recordId, { binTypeId: 'unknown' }),
-  editBin: editBin(recordId, { notes: 'Cracked' }),
-  addBin: addBin(recordId, recordId),
-  removeBin: removeBin(recordId, recordId),
-  deleteBin: deleteBin(recordId),
-  createBatch: createBatch(recordId),
-  editBatch: editBatch(recordId, { notes: 'Top Field' }),
-  deleteBatch: deleteBatch(recordId),
-  submitBatch: submitBatch(recordId, [recordId]),
-  reopenBatch: reopenBatch(recordId),
+  registerBin: syncOps.registerBin(recordId, { binTypeId: 'unknown' }),
+  editBin: syncOps.editBin(recordId, { notes: 'Cracked' }),
+  addBin: syncOps.addBin(recordId, recordId),
+  removeBin: syncOps.removeBin(recordId, recordId),
+  deleteBin: syncOps.deleteBin(recordId),
+  createBatch: syncOps.createBatch(recordId),
+  editBatch: syncOps.editBatch(recordId, { notes: 'Top Field' }),
+  deleteBatch: syncOps.deleteBatch(recordId),
+  submitBatch: syncOps.submitBatch(recordId, [recordId]),
+  reopenBatch: syncOps.reopenBatch(recordId),
 };
 
 for (const [role, expectedActions] of Object.entries({
@@ -61,7 +50,7 @@ test('does not let a harvester edit a bin by registering it again', async () => 
   const [{ id, binTypeId, tagA, tagB }] = await farm.registerBins(1);
 
   const [{ record }] = await farm.harvester.push([
-    registerBin(id, { binTypeId, tagA, tagB, notes: 'Edited' }),
+    syncOps.registerBin(id, { binTypeId, tagA, tagB, notes: 'Edited' }),
   ]);
 
   assert.equal(record.notes, '');

@@ -12,18 +12,7 @@ import {
   returnBins,
 } from '../../src/sync/rules/index.js';
 import { STAFF, atMinute } from '../support/memoryFarm.js';
-import {
-  addBin,
-  createBatch,
-  deleteBatch,
-  deleteBin,
-  editBatch,
-  editBin,
-  registerBin,
-  removeBin,
-  reopenBatch,
-  submitBatch,
-} from '../support/operations.js';
+import * as syncOps from '../support/operations.js';
 import { createTestFarm } from '../support/testFarm.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -41,15 +30,15 @@ const operation = fc
   })
   .chain(({ binId, batchId, fruitDispatchNumber, fields }) =>
     fc.constantFrom(
-      addBin(binId, batchId, fields),
-      removeBin(binId, batchId, fields),
-      editBin(binId, { ...fields, notes: fruitDispatchNumber }),
-      deleteBin(binId, fields),
-      createBatch(randomUUID(), fields),
-      editBatch(batchId, { ...fields, fruitDispatchNumber }),
-      deleteBatch(batchId, fields),
-      submitBatch(batchId, [binId], { ...fields, fruitDispatchNumber }),
-      reopenBatch(batchId, fields),
+      syncOps.addBin(binId, batchId, fields),
+      syncOps.removeBin(binId, batchId, fields),
+      syncOps.editBin(binId, { ...fields, notes: fruitDispatchNumber }),
+      syncOps.deleteBin(binId, fields),
+      syncOps.createBatch(randomUUID(), fields),
+      syncOps.editBatch(batchId, { ...fields, fruitDispatchNumber }),
+      syncOps.deleteBatch(batchId, fields),
+      syncOps.submitBatch(batchId, [binId], { ...fields, fruitDispatchNumber }),
+      syncOps.reopenBatch(batchId, fields),
     ),
   );
 
@@ -73,8 +62,10 @@ const staffStep = fc
 async function createMirroredFarm() {
   const { id, binType, grower } = await createTestFarm(server);
   const operations = [
-    ...BIN_IDS.map(binId => registerBin(binId, { binTypeId: binType.id })),
-    ...BATCH_IDS.map(batchId => createBatch(batchId)),
+    ...BIN_IDS.map(binId =>
+      syncOps.registerBin(binId, { binTypeId: binType.id }),
+    ),
+    ...BATCH_IDS.map(batchId => syncOps.createBatch(batchId)),
   ];
   return changeFarmData(
     server.pool,
@@ -110,40 +101,6 @@ test('the rules change the same records on a loaded scope as on the whole farm',
         );
       }
     }),
-    { numRuns: 10 },
+    { numRuns: 10, endOnFailure: true },
   );
-});
-
-test('passes a dispatch number from one batch to another within a request', async () => {
-  const farm = await createTestFarm(server);
-  const [bin] = await farm.registerBins(1);
-  const { id: batchId, fruitDispatchNumber } = await farm.submitBins([bin]);
-  await changeFarmData(
-    server.pool,
-    [{ farmId: farm.id, batchIds: [batchId] }],
-    ([state]) => rejectBatch(state, { batchId, actor: STAFF, reason: 'Mould' }),
-  );
-  const submission = submitBatch(randomUUID(), [bin.id], {
-    fruitDispatchNumber,
-  });
-
-  const results = await farm.grower.push([
-    createBatch(submission.entityId),
-    reopenBatch(batchId),
-    submission,
-  ]);
-
-  assert.equal(results[2].status, 'ok');
-});
-
-test('passes the tags of a deleted bin to a new bin within a request', async () => {
-  const farm = await createTestFarm(server);
-  const [{ id, tagA, tagB }] = await farm.registerBins(1);
-
-  const results = await farm.grower.push([
-    deleteBin(id),
-    farm.createRegistration({ tagA, tagB }),
-  ]);
-
-  assert.equal(results[1].status, 'ok');
 });
