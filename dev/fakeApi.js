@@ -9,8 +9,6 @@ import {
 import { interceptRequests } from './interceptRequests';
 import { createObservable } from './observable';
 
-const DEFAULT_PAGE_SIZE = 1000;
-const DEFAULT_TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 const DEFAULT_STAFF_ACCOUNT = { id: 'staff', displayName: 'Priya Nair' };
 
 /**
@@ -22,27 +20,20 @@ const DEFAULT_STAFF_ACCOUNT = { id: 'staff', displayName: 'Priya Nair' };
  * @param {{id, name, growerCode}[]} options.farms
  * @param {{id, username, password, farmId, role, displayName}[]} options.accounts
  * @param {{id, name, capacityKg, active}[]} options.binTypes
+ * @param {number} [options.pageSize]
+ * @param {number} [options.tokenLifetimeMs]
  * @param {object} [options.state] Existing data, which the API then mutates.
  */
 export const createFakeApi = ({
   clock,
   farms,
-  accounts,
   binTypes,
   staffAccount = DEFAULT_STAFF_ACCOUNT,
-  pageSize = DEFAULT_PAGE_SIZE,
-  tokenLifetimeMs = DEFAULT_TOKEN_LIFETIME_MS,
   state = createServerState({ farms, binTypes }),
+  ...options
 }) => {
   const { interceptRequest, setFailure, setDelay } = createFaultInjector(clock);
-  const endpoints = createEndpoints({
-    state,
-    clock,
-    farms,
-    accounts,
-    pageSize,
-    tokenLifetimeMs,
-  });
+  const endpoints = createEndpoints({ ...options, state, clock, farms });
 
   const revision = createObservable(0);
   const runAndNotify = action => {

@@ -3,6 +3,9 @@ import { applyOperations } from '../../server/src/sync/rules';
 import { ApiError } from '../../src/api/ApiError';
 import { changeFarm, readChangePage } from './serverState';
 
+const DEFAULT_PAGE_SIZE = 1000;
+const DEFAULT_TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
+
 const copyAsJson = value => JSON.parse(JSON.stringify(value));
 
 const createUnauthorizedError = reason =>
@@ -14,8 +17,8 @@ export const createEndpoints = ({
   clock,
   farms,
   accounts,
-  pageSize,
-  tokenLifetimeMs,
+  pageSize = DEFAULT_PAGE_SIZE,
+  tokenLifetimeMs = DEFAULT_TOKEN_LIFETIME_MS,
 }) => {
   const authenticateUser = token => {
     const session = state.sessionsByToken.get(token);

@@ -28,7 +28,7 @@ const LoginSection = () => {
   };
 
   return (
-    <section aria-label="Test logins">
+    <section className="logins" aria-label="Test logins">
       <div>
         <h2>Test logins</h2>
         <small role="status">{hint}</small>

@@ -47,13 +47,28 @@ iframe {
 
 .panel-columns {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
+  grid-template-columns: repeat(2, minmax(0, 1fr));
   align-items: start;
   gap: 0 12px;
 }
 
 .panel-toggle {
   display: none;
+}
+
+/* One column, with the logins first because every visit starts with them. */
+@media (max-width: 1099px) {
+  .panel-columns {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .panel-columns > div {
+    display: contents;
+  }
+
+  .logins {
+    order: -1;
+  }
 }
 
 @media (max-width: 799px) {
@@ -99,7 +114,7 @@ iframe {
   }
 
   .panel-toggle[aria-expanded='false'] + .panel-content {
-    display: none;
+    visibility: hidden;
   }
 
   @media (max-height: 600px) {
