@@ -1,8 +1,8 @@
 import {
   emitNativeEvent,
-  EVENT_EMITTER_METHODS,
   loadNativeAdapter,
 } from '../../test/support/native/loadNativeAdapter';
+import { createNetInfoModule } from '../../test/support/native/netInfoModule';
 
 const emitNetworkState = state =>
   emitNativeEvent('netInfo.networkStatusDidChange', state);
@@ -11,13 +11,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   const loadConnectivity = isConnected =>
     loadNativeAdapter(
       platform,
-      {
-        RNCNetInfo: {
-          ...EVENT_EMITTER_METHODS,
-          configure() {},
-          getCurrentState: async () => ({ type: 'cellular', isConnected }),
-        },
-      },
+      { RNCNetInfo: createNetInfoModule(isConnected) },
       () => require('./connectivity').createConnectivity(),
     );
 

@@ -1,25 +1,7 @@
+import { createKeychainModule } from '../../test/support/native/keychainModule';
 import { loadNativeAdapter } from '../../test/support/native/loadNativeAdapter';
 
 const KEY = 'a1'.repeat(32);
-
-const createKeychainModule = () => {
-  const items = new Map();
-  return {
-    getGenericPasswordForOptions: jest.fn(
-      async ({ service }) => items.get(service) ?? false,
-    ),
-    setGenericPasswordForOptions: jest.fn(
-      async ({ service, storage }, username, password) => {
-        items.set(service, { service, username, password });
-        return { service, storage };
-      },
-    ),
-    async resetGenericPasswordForOptions({ service }) {
-      items.delete(service);
-      return true;
-    },
-  };
-};
 
 describe.each(['android', 'ios'])('on %s', platform => {
   let keychain;
