@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 import { useDependencies } from './useDependencies';
 
 /**
@@ -27,20 +27,12 @@ export const useTagScannerAvailability = onAvailable => {
       nfcReader.getAvailability().then(handleAvailability, () => {});
 
     checkAvailability();
-    const unsubscribe = nfcReader.subscribeToAvailability(handleAvailability);
-    // The iOS NFC sheet closing is also an 'active' event, but not a return.
-    let wasInBackground = false;
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'background') {
-        wasInBackground = true;
-      } else if (appState === 'active' && wasInBackground) {
-        wasInBackground = false;
-        checkAvailability();
-      }
-    });
+    const unsubscribeFromReader =
+      nfcReader.subscribeToAvailability(handleAvailability);
+    const unsubscribeFromForeground = subscribeToForeground(checkAvailability);
     return () => {
-      unsubscribe();
-      subscription.remove();
+      unsubscribeFromReader();
+      unsubscribeFromForeground();
     };
   }, [nfcReader]);
 
