@@ -48,6 +48,12 @@ const createBatch = change => ({
 const updateDraft = (batch, fields) =>
   batch.status === 'draft' ? { ...batch, deleted: false, ...fields } : batch;
 
+// A submit queued on this device closes the batch for later operations only.
+const isClosedAt = (batch, timestamp) =>
+  Boolean(batch) &&
+  batch.status !== 'draft' &&
+  (batch.submitState !== 'queued' || batch.confirmedAt < timestamp);
+
 export const LOCAL_ACTIONS = {
   registerBin: {
     apply: (bin, change) => bin ?? createBin(change),
@@ -58,12 +64,12 @@ export const LOCAL_ACTIONS = {
     isSatisfied: hasValues,
   },
   addBin: {
-    apply: (bin, { values: { batchId }, updatedAt }) => ({
-      ...bin,
-      status: 'inBatch',
-      batchId,
-      addedToBatchAt: updatedAt,
-    }),
+    // Retry can queue an add to a closed batch, which must not dispatch the bin.
+    // A bin without a code stays in its batch until the user resolves it.
+    apply: (bin, { values: { batchId }, updatedAt, batchesById }) =>
+      bin.code && isClosedAt(batchesById.get(batchId), updatedAt)
+        ? bin
+        : { ...bin, status: 'inBatch', batchId, addedToBatchAt: updatedAt },
     isSatisfied: hasValues,
   },
   removeBin: {
@@ -74,7 +80,7 @@ export const LOCAL_ACTIONS = {
     isSatisfied: (bin, values) => bin.batchId !== values.previousBatchId,
   },
   deleteBin: {
-    apply: bin => ({ ...bin, deleted: true }),
+    apply: bin => (bin.batchId ? bin : { ...bin, deleted: true }),
     isSatisfied: bin => bin.deleted,
   },
   createBatch: {

@@ -1,32 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 import {
   deleteOperations,
-  getLastQueuedAt,
   insertOperations,
   listRecordOperations,
 } from '../database/operationRepository';
-import { getSetting } from '../database/settingsRepository';
+import { getNextOperationTimeMs } from './operationTime';
 import { rebuildOperationRecords } from './rebuildRecords';
-
-// The device clock, corrected by its last known offset from the server. The
-// lower bounds keep a change later than everything that its author had seen or
-// done, even if the clock was set back since.
-const getNextOperationTimeMs = async (connection, clock) => {
-  const { cursor, serverTime, clockOffsetMs } = await getSetting(
-    connection,
-    'pullState',
-  );
-  const lowerBounds = [
-    cursor,
-    serverTime,
-    await getSetting(connection, 'lastPushedOperationAt'),
-    await getLastQueuedAt(connection),
-  ];
-  return Math.max(
-    clock.now() + clockOffsetMs,
-    ...lowerBounds.filter(Boolean).map(timestamp => Date.parse(timestamp) + 1),
-  );
-};
 
 /**
  * Queues one operation for each change and applies them to the local records.

@@ -10,8 +10,36 @@ const isSatisfied = (
 const applyOperation = (
   record,
   { action, entityId, payload: { updatedAt, ...values } },
-  user,
-) => LOCAL_ACTIONS[action].apply(record, { entityId, values, updatedAt, user });
+  context,
+) =>
+  LOCAL_ACTIONS[action].apply(record, {
+    ...context,
+    entityId,
+    values,
+    updatedAt,
+  });
+
+// Retry never repeats a submit.
+const isRetryOverlap = (first, second) =>
+  !isSubmit(first) &&
+  !isSubmit(second) &&
+  Object.keys(first.payload).some(
+    field => field !== 'updatedAt' && field in second.payload,
+  );
+
+// A satisfied operation stays if it undoes an earlier stopped one, such as the
+// removal of a mistaken scan. Otherwise Retry would repeat only the mistake.
+const listObsoleteOperations = (serverCopy, operations) => {
+  const obsoleteOperations = [];
+  const keptOperations = [];
+  for (const operation of operations.filter(isStopped)) {
+    const isObsolete =
+      isSatisfied(serverCopy, operation) &&
+      !keptOperations.some(earlier => isRetryOverlap(earlier, operation));
+    (isObsolete ? obsoleteOperations : keptOperations).push(operation);
+  }
+  return obsoleteOperations;
+};
 
 // A record that the server refused to create consists of stopped operations,
 // so they stay applied. A refused submit always gives the draft back.
@@ -23,14 +51,13 @@ const isApplied = (operation, serverCopy) =>
  * operations applied on top.
  * @param {object|null} serverCopy
  * @param {import('../domain/operations').Operation[]} operations In queue order.
- * @param {{displayName: string}} user The author of the operations.
+ * @param {{user: {displayName: string}, batchesById: Map<string, object>}} context
+ *   The author of the operations, and the batches that they add bins to.
  * @returns {{record: object|null, obsoleteOperations: object[]}} The obsolete
  *   operations are stopped ones whose whole effect `serverCopy` already has.
  */
-export const projectRecord = (serverCopy, operations, user) => {
-  const obsoleteOperations = operations.filter(
-    operation => isStopped(operation) && isSatisfied(serverCopy, operation),
-  );
+export const projectRecord = (serverCopy, operations, context) => {
+  const obsoleteOperations = listObsoleteOperations(serverCopy, operations);
   const openOperations = operations.filter(
     operation => !obsoleteOperations.includes(operation),
   );
@@ -46,7 +73,7 @@ export const projectRecord = (serverCopy, operations, user) => {
   const fields = openOperations
     .filter(operation => isApplied(operation, serverCopy))
     .reduce(
-      (record, operation) => applyOperation(record, operation, user),
+      (record, operation) => applyOperation(record, operation, context),
       serverCopy,
     );
   const syncState = openOperations.some(isStopped) ? 'conflict' : 'pending';

@@ -8,8 +8,11 @@ import { writeAndPublish } from './writeAndPublish';
 const countRecords = page => page.bins.length + page.batches.length;
 
 const fetchPage = async ({ api, clock }, cursor, requestOptions) => {
+  // The server reads its clock when the request arrives. The response can come
+  // much later: on a slow link, or after the app was suspended.
+  const sendTimeMs = clock.now();
   const page = await api.getChanges(cursor, requestOptions);
-  return { ...page, clockOffsetMs: Date.parse(page.serverTime) - clock.now() };
+  return { ...page, clockOffsetMs: Date.parse(page.serverTime) - sendTimeMs };
 };
 
 const storePage = async (runtime, page) => {

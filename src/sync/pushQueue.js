@@ -4,10 +4,10 @@ import {
   recordFailedAttempt,
   stopOperation,
 } from '../database/operationRepository';
-import { saveSettings } from '../database/settingsRepository';
 import { isDeletion, toSyncOp } from '../domain/operations';
 import { invalidateLocalQueries } from '../store/queryCache';
 import { discardLocalRecords } from './operationQueue';
+import { savePushTimes } from './operationTime';
 import { rebuildOperationRecords } from './rebuildRecords';
 import { writeAndPublish } from './writeAndPublish';
 
@@ -63,11 +63,8 @@ const storeResults = async (connection, operations, results) => {
       await stopOperation(connection, id, { reason, message, binIds });
     }
   }
-  await rebuildOperationRecords(
-    connection,
-    operations,
-    results.map(({ record }) => record).filter(Boolean),
-  );
+  const serverCopies = results.map(({ record }) => record).filter(Boolean);
+  await rebuildOperationRecords(connection, operations, serverCopies);
 
   // The user deleted these records before learning that their creation was refused.
   const abandonedIds = operations
@@ -78,9 +75,7 @@ const storeResults = async (connection, operations, results) => {
     .map(({ entityId }) => entityId);
   await discardLocalRecords(connection, abandonedIds);
 
-  await saveSettings(connection, {
-    lastPushedOperationAt: operations.at(-1).createdAt,
-  });
+  await savePushTimes(connection, operations, serverCopies);
 };
 
 /** Pushes the queue in order until it is empty. Rejects at the first failed request. */

@@ -1,3 +1,4 @@
+import { listBatchesByIds } from '../database/batchRepository';
 import {
   deleteOperations,
   listRecordOperations,
@@ -13,18 +14,30 @@ import { getEntity } from '../domain/operations';
 import { getUniqueValues, groupBy } from '../utils/collections';
 import { projectRecord } from './projectRecord';
 
-const rebuildRecords = async (connection, entity, ids, serverCopies) => {
+// A bin's projection reads its batch.
+const REBUILD_ORDER = ['batch', 'bin'];
+
+const readProjectionContext = async (connection, operations) => {
   const { user } = await getSetting(connection, 'session');
+  const batchIds = operations.flatMap(({ payload }) => payload.batchId ?? []);
+  const batches =
+    batchIds.length > 0 ? await listBatchesByIds(connection, batchIds) : [];
+  return {
+    user,
+    batchesById: new Map(batches.map(batch => [batch.id, batch])),
+  };
+};
+
+const rebuildRecords = async (connection, entity, ids, serverCopies) => {
+  const operations = await listRecordOperations(connection, ids);
+  const context = await readProjectionContext(connection, operations);
   const serverCopiesById = new Map(serverCopies.map(copy => [copy.id, copy]));
-  const operationsById = groupBy(
-    await listRecordOperations(connection, ids),
-    operation => operation.entityId,
-  );
+  const operationsById = groupBy(operations, operation => operation.entityId);
   const projections = ids.map(id =>
     projectRecord(
       serverCopiesById.get(id) ?? null,
       operationsById.get(id) ?? [],
-      user,
+      context,
     ),
   );
   const records = projections.map(({ record }) => record).filter(Boolean);
@@ -69,9 +82,12 @@ export const rebuildOperationRecords = async (
   operations,
   newServerCopies = [],
 ) => {
-  for (const [entity, entityOperations] of groupBy(operations, getEntity)) {
+  const operationsByEntity = groupBy(operations, getEntity);
+  for (const entity of REBUILD_ORDER.filter(key =>
+    operationsByEntity.has(key),
+  )) {
     const ids = getUniqueValues(
-      entityOperations.map(({ entityId }) => entityId),
+      operationsByEntity.get(entity).map(({ entityId }) => entityId),
     );
     const storedCopies = await listServerCopies(connection, entity, ids);
     await rebuildRecords(connection, entity, ids, [

@@ -1,7 +1,8 @@
 import { editBatch } from '../../src/services/batchService';
-import { setUpTwoDevices } from '../support/scenarios';
+import { setUpDevice, setUpTwoDevices } from '../support/scenarios';
 import { DAY_MS, MINUTE_MS } from '../support/testClock';
 import { syncDevices } from '../support/testDevice';
+import { holdNextResponse } from '../support/testServer';
 
 const TWO_YEARS_MS = 730 * DAY_MS;
 
@@ -78,4 +79,34 @@ test('an edit counts if the clock is set back between a push and the next pull',
   await device.syncNow();
 
   expect((await device.getBatch(batchId)).notes).toBe('Second edit');
+});
+
+test("a slow device's edit of a value that came in a push response counts", async () => {
+  const { api, clock, device, otherDevice, batchId } = await setUpTwoDevices();
+  device.setClockSkew(-TWO_YEARS_MS);
+  await clock.advance(MINUTE_MS);
+  await editBatch(otherDevice.runtime, { batchId, notes: 'First edit' });
+  await otherDevice.syncNow();
+  await editBatch(device.runtime, { batchId, driverName: 'Owen Hale' });
+  api.setFailure({ kind: 'network', method: 'getChanges', count: 1 });
+  await device.syncNow();
+
+  await editBatch(device.runtime, { batchId, notes: 'Second edit' });
+  await device.syncNow();
+
+  expect((await device.getBatch(batchId)).notes).toBe('Second edit');
+});
+
+test('a response that is read 10 minutes late does not backdate later changes', async () => {
+  const { api, clock, device } = await setUpDevice();
+  const heldResponse = holdNextResponse(api, 'getChanges');
+  const cycle = device.syncNow();
+  const deliverResponse = await heldResponse;
+  await clock.advance(10 * MINUTE_MS);
+  deliverResponse();
+  await cycle;
+
+  const bin = await device.registerBin();
+
+  expect(Date.parse(bin.createdAt)).toBe(clock.now());
 });
