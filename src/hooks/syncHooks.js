@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
-import { getBadgeStatus } from '../domain/syncBadge';
 import {
   discardRefusedChanges,
   listQueueEntries,
@@ -21,12 +20,6 @@ export const useIsConnected = () =>
 /** Tells whether sync is waiting for the session-expired dialog to be shown. */
 export const useIsPasswordRequested = () =>
   useSelector(state => state.sync.isPasswordRequested);
-
-/** @returns {{status: 'synced'|'pending'|'error', pendingCount: number}} */
-export const useSyncBadge = () => ({
-  status: useSelector(state => getBadgeStatus(state.sync)),
-  pendingCount: useSelector(state => state.sync.pendingCount),
-});
 
 /** Paged query of `listQueueEntries`. */
 export const useQueueEntries = () =>

@@ -1,5 +1,5 @@
 import { DISPATCH_DETAILS } from '../../test/support/deviceActions';
-import { setUpDevice } from '../../test/support/scenarios';
+import { setUpDevice, setUpRefusedSubmit } from '../../test/support/scenarios';
 import { FARM } from '../../test/support/testServer';
 import { getSubmission } from '../domain/submission';
 import {
@@ -54,6 +54,15 @@ test('deleting a draft releases its bins', async () => {
 
   expect(api.listBins(FARM.id)).toMatchObject([{ status: 'registered' }]);
   expect(await device.getBatch(batchId)).toBeNull();
+});
+
+test('deleting a draft drops its refused submit', async () => {
+  const { device, batchId } = await setUpRefusedSubmit();
+
+  await deleteBatch(device.runtime, { batchId });
+  await device.syncNow();
+
+  expect(device.getBadgeStatus()).toBe('synced');
 });
 
 test('refuses to submit a draft that changed after it was reviewed', async () => {

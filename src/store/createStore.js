@@ -7,4 +7,10 @@ export const createStore = () =>
   configureStore({
     reducer: { session: sessionSlice.reducer, sync: syncSlice.reducer },
     devTools: false,
+    // The development checks stay on; only their warnings about a slow machine are off.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity },
+      }),
   });

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useThemedStyles } from '../../theme';
+import { getMaxFontScale, useThemedStyles } from '../../theme';
 import IconButton from '../buttons/IconButton';
 import InputBox from './InputBox';
+
+// A placeholder cannot wrap, so a larger one would be cut off.
+const MAX_PLACEHOLDER_FONT_SCALE = 1.1;
 
 /** A search input with a clear button. `label` is also its placeholder. */
 const SearchField = ({ label, value, onChangeText, ...inputProps }) => {
@@ -20,6 +23,11 @@ const SearchField = ({ label, value, onChangeText, ...inputProps }) => {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={
+        value === ''
+          ? MAX_PLACEHOLDER_FONT_SCALE
+          : getMaxFontScale('bodyStrong')
+      }
       accessory={
         value !== '' && (
           <IconButton

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing, useThemedStyles } from '../../theme';
+import { useScaledWindowSize } from '../common/useScaledWindowSize';
 
 const CELL_PADDING = 10;
+const MIN_WIDTH_FOR_ONE_ROW = 340;
 
 /** The four counts in Home's header. Without `summary` they show a dash. */
 const FarmCounts = ({ summary }) => {
   const { t } = useTranslation('home');
   const { formatNumber } = useFormatters();
   const styles = useThemedStyles(createStyles);
+  const isOneRow = useScaledWindowSize().width >= MIN_WIDTH_FOR_ONE_ROW;
   const counts = [
     {
       name: 'registered',
@@ -34,7 +37,11 @@ const FarmCounts = ({ summary }) => {
     <View style={styles.clip}>
       <View style={styles.row}>
         {counts.map(({ name, icon, count = 0 }) => (
-          <View key={name} accessible style={styles.cell}>
+          <View
+            key={name}
+            accessible
+            style={[styles.cell, !isOneRow && styles.halfWidthCell]}
+          >
             <View style={styles.value}>
               <AppText variant="statValue" color="onHeader">
                 {summary ? formatNumber(count) : '–'}
@@ -69,5 +76,6 @@ const createStyles = ({ colors }) =>
       borderLeftWidth: 1,
       borderColor: colors.headerDivider,
     },
+    halfWidthCell: { minWidth: '50%' },
     value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   });

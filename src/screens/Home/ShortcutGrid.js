@@ -22,28 +22,32 @@ const ShortcutGrid = () => {
 
   return (
     <View style={styles.grid}>
-      <Shortcut
-        icon="pricetag"
-        label={t('action.register_bin')}
-        onPress={() => navigation.navigate('RegisterBin')}
-      />
-      <Shortcut
-        icon="add-circle"
-        label={t('action.new_batch')}
-        onPress={handleNewBatch}
-      />
-      {canListBins && (
+      <View style={styles.column}>
         <Shortcut
-          icon="cube"
-          label={t('bins:title')}
-          onPress={() => navigation.navigate('Bins')}
+          icon="pricetag"
+          label={t('action.register_bin')}
+          onPress={() => navigation.navigate('RegisterBin')}
         />
-      )}
-      <Shortcut
-        icon="layers"
-        label={t('batches:title')}
-        onPress={() => navigation.navigate('Batches')}
-      />
+        {canListBins && (
+          <Shortcut
+            icon="cube"
+            label={t('bins:title')}
+            onPress={() => navigation.navigate('Bins')}
+          />
+        )}
+      </View>
+      <View style={styles.column}>
+        <Shortcut
+          icon="add-circle"
+          label={t('action.new_batch')}
+          onPress={handleNewBatch}
+        />
+        <Shortcut
+          icon="layers"
+          label={t('batches:title')}
+          onPress={() => navigation.navigate('Batches')}
+        />
+      </View>
     </View>
   );
 };
@@ -52,13 +56,12 @@ export default ShortcutGrid;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.buttonGap },
+  column: { flexGrow: 1, maxWidth: '100%', gap: spacing.buttonGap },
   shortcut: {
     flexDirection: 'row',
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.buttonGap,
-    minWidth: '48%',
-    maxWidth: '100%',
     padding: 9,
   },
 });

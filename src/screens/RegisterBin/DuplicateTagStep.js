@@ -53,8 +53,10 @@ const DuplicateTagStep = ({ header, registration }) => {
         <Divider />
         <SplitRow>
           <LabeledValue
-            label={t('bins:detail.created_by')}
-            value={`${bin.createdByName}, ${formatDate(bin.createdAt)}`}
+            label={t('duplicate.created_on', {
+              date: formatDate(bin.createdAt),
+            })}
+            value={bin.createdByName}
           />
           <Button
             isCompact

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Banner,
   Button,
@@ -12,6 +12,7 @@ import {
   TagRow,
   useAnnouncement,
 } from '../../components';
+import { useScaledWindowSize } from '../common/useScaledWindowSize';
 
 const MAX_ILLUSTRATION_WIDTH = 300;
 // The illustration shrinks by the amount that the window is short of a full-size layout.
@@ -34,7 +35,7 @@ const TagSlot = ({ letter, tagId, isWaiting }) =>
 /** Reads Tag A and then Tag B. */
 const ScanStep = ({ header, registration, scanner }) => {
   const { t } = useTranslation('registerBin');
-  const { height } = useWindowDimensions();
+  const { height } = useScaledWindowSize();
   const { tagA, nextLetter, refusedTag } = registration;
   const isScanning = scanner.status === 'scanning';
   const title = t('scan.title', { letter: nextLetter });

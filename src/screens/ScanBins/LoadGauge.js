@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, SplitRow } from '../../components';
 import { MAX_BINS_PER_BATCH } from '../../domain/submission';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { useScaledWindowSize } from '../common/useScaledWindowSize';
 import Lorry from './Lorry';
 
-// On shorter windows the count shrinks, and then the lorry goes, so that the
+// With less room the count shrinks, and then the lorry goes, so that the
 // last scan's result stays in view.
 const MIN_HEIGHT_FOR_LARGE_COUNT = 780;
 const MIN_HEIGHT_FOR_LORRY = 660;
@@ -16,7 +17,7 @@ const MIN_HEIGHT_FOR_LORRY = 660;
 const LoadGauge = ({ binCount, estimatedWeightKg }) => {
   const { t } = useTranslation('scanning');
   const { formatTonnes } = useFormatters();
-  const { height } = useWindowDimensions();
+  const { height } = useScaledWindowSize();
   const freeCount = MAX_BINS_PER_BATCH - binCount;
 
   return (

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconDialog, PasswordField } from '../../components';
 import { useSession, useSessionActions } from '../../hooks/sessionHooks';
-import { useSyncBadge } from '../../hooks/syncHooks';
+import { useSyncStatus } from '../../hooks/syncHooks';
 import { getSignInErrorMessage } from './getSignInErrorMessage';
 
 /** Asks for the signed-in account's password so that the queue can resume. */
 const SessionExpiredDialog = ({ onClose }) => {
   const { t } = useTranslation('session');
   const { user } = useSession();
-  const { pendingCount } = useSyncBadge();
+  const { pendingCount } = useSyncStatus();
   const { renewSession } = useSessionActions();
   const [password, setPassword] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);

@@ -9,14 +9,16 @@ import {
 } from '../../components';
 import { spacing } from '../../theme';
 import { useLanguagePicker } from '../common/useLanguagePicker';
+import { useScaledWindowSize } from '../common/useScaledWindowSize';
 
-// On a shorter screen the illustration would push the form out of view.
+// With less room the illustration would push the form out of view.
 const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
 
 /** The logo, name and field illustration above the sign-in form. */
 const SignInHeader = () => {
   const { t } = useTranslation('session');
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { height } = useScaledWindowSize();
   const { openLanguagePicker } = useLanguagePicker();
   const hasIllustration = height >= MIN_HEIGHT_FOR_ILLUSTRATION;
 

@@ -43,7 +43,9 @@ const RefusedEntryCard = ({ entry }) => {
   const { confirmAction } = useDialog();
   const { discardRefusedChanges, retryRefusedChanges } = useSyncActions();
   const stoppedOperations = entry.operations.filter(isStopped);
-  const operation = getMainOperation(stoppedOperations);
+  // Nothing else on a record can succeed before its creation does.
+  const operation =
+    stoppedOperations.find(isCreation) ?? getMainOperation(stoppedOperations);
 
   const handleOpen = () =>
     entry.entity === 'bin'
@@ -58,9 +60,7 @@ const RefusedEntryCard = ({ entry }) => {
       tone: 'danger',
       title: t('discard.title'),
       message: t(
-        stoppedOperations.some(isCreation)
-          ? 'discard.creation_message'
-          : 'discard.message',
+        isCreation(operation) ? 'discard.creation_message' : 'discard.message',
       ),
       confirmLabel: t('common:action.discard'),
     });

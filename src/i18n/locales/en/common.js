@@ -2,7 +2,7 @@ export default {
   app_name: 'Cassis',
   role: {
     grower: 'Grower',
-    harvester: 'Harvest team',
+    harvester: 'Harvester',
     logistics: 'Logistics',
   },
   bin_status: {

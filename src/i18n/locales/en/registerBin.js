@@ -36,6 +36,7 @@ export default {
     heading: 'The bin that has it',
     view_bin: 'View bin',
     scan_again: 'Scan a different tag',
+    created_on: 'Created {{date}}',
   },
   notes: {
     heading: 'Check and save',

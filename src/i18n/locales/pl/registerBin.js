@@ -36,6 +36,7 @@ export default {
     heading: 'Skrzynia z tym tagiem',
     view_bin: 'Zobacz skrzynię',
     scan_again: 'Zeskanuj inny tag',
+    created_on: 'Utworzona {{date}}',
   },
   notes: {
     heading: 'Sprawdź i zapisz',

@@ -2,7 +2,7 @@ export default {
   app_name: 'Cassis',
   role: {
     grower: 'Cultivator',
-    harvester: 'Echipa de recoltare',
+    harvester: 'Culegător',
     logistics: 'Logistică',
   },
   bin_status: {

@@ -37,6 +37,7 @@ export default {
     heading: 'Lada care o are',
     view_bin: 'Vezi lada',
     scan_again: 'Scanează altă etichetă',
+    created_on: 'Creată pe {{date}}',
   },
   notes: {
     heading: 'Verifică și salvează',
