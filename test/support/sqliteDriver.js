@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3-multiple-ciphers';
-import { rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
 
 /** Creates a `databaseDriver` for Node that writes SQLCipher 4's file format. */
 export const createSqliteDriver = filePath => ({
@@ -25,7 +25,7 @@ export const createSqliteDriver = filePath => ({
 
   deleteDatabase: async () => {
     for (const suffix of ['', '-wal', '-shm']) {
-      await rm(filePath + suffix, { force: true });
+      rmSync(filePath + suffix, { force: true });
     }
   },
 });
