@@ -1,7 +1,6 @@
+import { expect } from '@playwright/test';
 import { captureScreen } from './captureScreen.js';
 import { phoneTest } from './phoneTest.js';
-
-export { expect } from '@playwright/test';
 
 const FAKE_API_CONTROLS = [
   'acceptBatch',
@@ -37,6 +36,11 @@ const createFakeApiRemote = phone => {
 export const test = phoneTest.extend({
   baseURL: ({}, provide) => provide(process.env.PREVIEW_URL),
   fakeApi: ({ phone }, provide) => provide(createFakeApiRemote(phone)),
+
+  /** Captures the screen as `name` once it shows `expectedText`. */
   captureScreen: ({ phone }, provide) =>
-    provide(name => captureScreen(phone.page, name)),
+    provide(async (name, expectedText) => {
+      await expect(phone.getByText(expectedText).first()).toBeVisible();
+      await captureScreen(phone.page, name);
+    }),
 });

@@ -19,26 +19,40 @@ const scaleTextElements = fontScale => {
   };
 
   // All sizes are read first, because nested text inherits from its parent.
-  const changes = Array.from(
-    document.querySelectorAll('[dir="auto"], span, input, textarea'),
-  ).flatMap(element =>
-    ['fontSize', 'lineHeight'].map(property => ({
-      style: element.style,
-      property,
-      originalValue: element.style[property],
-      scaledValue: getComputedStyle(element)[property].replace(
-        /[\d.]+/,
-        size => size * getElementScale(element),
-      ),
-    })),
-  );
+  const readChanges = () =>
+    Array.from(
+      document.querySelectorAll('[dir="auto"], span, input, textarea'),
+    ).flatMap(element =>
+      ['fontSize', 'lineHeight'].map(property => ({
+        style: element.style,
+        property,
+        originalValue: element.style[property],
+        scaledValue: getComputedStyle(element)[property].replace(
+          /[\d.]+/,
+          size => size * getElementScale(element),
+        ),
+      })),
+    );
 
+  let changes = [];
   const applyValues = valueName =>
     changes.forEach(change => {
       change.style[change.property] = change[valueName];
     });
-  applyValues('scaledValue');
-  return () => applyValues('originalValue');
+  const applyScale = () => {
+    applyValues('originalValue');
+    changes = readChanges();
+    applyValues('scaledValue');
+  };
+
+  // A header that grows too tall to stay pinned remounts with new elements.
+  const observer = new MutationObserver(applyScale);
+  observer.observe(document.body, { childList: true, subtree: true });
+  applyScale();
+  return () => {
+    observer.disconnect();
+    applyValues('originalValue');
+  };
 };
 
 const setFontScale = (page, fontScale) =>
