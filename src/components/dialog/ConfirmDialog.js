@@ -4,8 +4,8 @@ import Button from '../buttons/Button';
 import IconDialog from './IconDialog';
 
 /**
- * An IconDialog that calls `onClose(isConfirmed)`. A second confirmation sets
- * `isCancelFirst`, so that a double tap on the first one does not confirm both.
+ * An IconDialog that calls `onClose(isConfirmed)`. Of two confirmations in a
+ * row, the first sets `isCancelFirst`, so that a double tap does not confirm both.
  */
 const ConfirmDialog = ({
   confirmLabel,

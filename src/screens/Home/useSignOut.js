@@ -20,6 +20,7 @@ export const useSignOut = () => {
         unsentCount > 0 ? 'sign_out.unsent_message' : 'sign_out.message',
       ),
       confirmLabel: t('sign_out.action'),
+      isCancelFirst: unsentCount > 0,
       cancelLabel: t('sign_out.cancel'),
     });
 
@@ -31,7 +32,6 @@ export const useSignOut = () => {
       message: t('sign_out.erase_message'),
       confirmLabel: t('sign_out.erase_confirm'),
       cancelLabel: t('sign_out.cancel'),
-      isCancelFirst: true,
     });
 
   return async ({ unsentCount }) => {

@@ -53,6 +53,7 @@ const DocketCard = ({ batch, dispatchNumberError }) => {
           />
           <LabeledValue
             variant="title"
+            style={styles.total}
             label={t('weight_estimated', {
               weight: formatTonnes(batch.estimatedWeightKg),
             })}
@@ -96,6 +97,7 @@ const createStyles = ({ colors }) =>
       paddingVertical: spacing.md,
       backgroundColor: colors.primarySoft,
     },
+    total: { alignItems: 'flex-end' },
     perforation: {
       flexDirection: 'row',
       alignItems: 'center',
