@@ -1,18 +1,15 @@
 import { SEED_BINS } from '../../dev/seed/bins.js';
 import { EMPTY_FARM, HARVEST_FARM } from '../../dev/seed/reference.js';
-import { confirmBatch, getField, openTab } from '../support/phoneFlows.js';
+import {
+  confirmBatch,
+  getField,
+  openTab,
+  swipeLeft,
+} from '../support/phoneFlows.js';
 import { test } from '../support/screenshotFixtures.js';
 
 const LONGEST_HAULIER_NAME =
   'Herefordshire, Worcestershire and Gloucestershire Refrigerated Fruit Haulage Ltd';
-
-const swipeLeft = async (page, locator) => {
-  const { y } = await locator.boundingBox();
-  await page.mouse.move(300, y + 10);
-  await page.mouse.down();
-  await page.mouse.move(150, y + 10, { steps: 10 });
-  await page.mouse.up();
-};
 
 test.describe('a draft', () => {
   test.beforeEach(async ({ phone }) => {
@@ -20,8 +17,8 @@ test.describe('a draft', () => {
     await phone.tapButton(/^Continue loading/);
   });
 
-  test('builder', async ({ phone, page, captureScreen }) => {
-    await swipeLeft(page, phone.getByText('B-000227'));
+  test('builder', async ({ phone, captureScreen }) => {
+    await swipeLeft(phone, 'B-000227');
     await captureScreen('builder', 'B-000229');
     await phone.tapButton('Remove B-000227');
     await captureScreen('builder-removed', 'B-000227 removed');

@@ -67,3 +67,13 @@ export const chooseMenuItem = async (phone, title) => {
   await phone.tapButton('Menu');
   await phone.tapButton(new RegExp(`^${title}`));
 };
+
+/** Swipes the row that shows `text` to the left. */
+export const swipeLeft = async (phone, text) => {
+  const { mouse } = phone.page;
+  const { y, height } = await phone.getByText(text).boundingBox();
+  await mouse.move(300, y + height / 2);
+  await mouse.down();
+  await mouse.move(150, y + height / 2, { steps: 10 });
+  await mouse.up();
+};
