@@ -47,9 +47,12 @@ for (const [description, getSearchText] of [
 }
 
 test('lists a bin once when both its tags match', async () => {
-  const { office, farm, bin } = await setUpBins(1);
+  const { office, farm } = await setUpFarm(server);
+  const [bin] = await farm.grower.push([
+    farm.createRegistration({ tagA: 'FA000001', tagB: 'FA000002' }),
+  ]);
 
-  const page = await office.open('/bins', { q: '04', farmId: farm.id });
+  const page = await office.open('/bins', { q: 'fa' });
 
   assert.deepEqual(getListedCodes(page), [bin.code]);
 });
@@ -72,6 +75,26 @@ test('the next page continues a filtered list to its end', async () => {
     bins.map(bin => bin.code),
   );
   assert.equal(findLink(secondPage, 'next'), undefined);
+});
+
+test('the next page continues a search across farms', async () => {
+  const { office, farm } = await setUpFarm(server);
+  const results = await farm.grower.push(
+    Array.from({ length: 30 }, (value, index) =>
+      farm.createRegistration({
+        tagA: `E004AA${index + 10}`,
+        tagB: `E004BB${index + 10}`,
+      }),
+    ),
+  );
+  const firstPage = await office.open('/bins', { q: 'e0:04' });
+
+  const secondPage = await office.open(`/bins${findLink(firstPage, 'next')}`);
+
+  assert.deepEqual(
+    [firstPage, secondPage].flatMap(getListedCodes),
+    results.map(result => result.code),
+  );
 });
 
 test('the previous page is the one that came before', async () => {

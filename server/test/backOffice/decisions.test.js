@@ -4,24 +4,16 @@ import * as operations from '../support/operations.js';
 import { useTestServer } from '../support/testServer.js';
 import { signInStaff } from './officeClient.js';
 import { assertOmits, assertRefused, assertShows } from './pageAssertions.js';
-import { getSubmissionPath, setUpLoad } from './scenarios.js';
+import {
+  getSubmissionPath,
+  setUpLoad,
+  setUpResubmittedLoad,
+} from './scenarios.js';
 
 const server = useTestServer();
 
 async function pullBatch(farm, since) {
   return (await farm.grower.pull(since)).batches[0];
-}
-
-// The second submission drops the second bin. `path` is that of the first.
-async function setUpResubmittedLoad() {
-  const load = await setUpLoad(server);
-  const { office, farm, batch, bins, path } = load;
-  await office.submit(`${path}/reject`, { reason: 'One bin is missing.' });
-  await farm.grower.push([
-    operations.reopenBatch(batch.id),
-    operations.submitBatch(batch.id, [bins[0].id]),
-  ]);
-  return load;
 }
 
 test('an acceptance reaches a device that has already synced', async () => {
@@ -89,7 +81,7 @@ test('the second clerk is told who decided', async () => {
 });
 
 test('a stale page cannot decide a later submission', async () => {
-  const { office, farm, path } = await setUpResubmittedLoad();
+  const { office, farm, path } = await setUpResubmittedLoad(server);
 
   const page = await office.submit(`${path}/accept`);
 
@@ -98,7 +90,7 @@ test('a stale page cannot decide a later submission', async () => {
 });
 
 test('each submission keeps its own manifest', async () => {
-  const { office, batch, bins, path } = await setUpResubmittedLoad();
+  const { office, batch, bins, path } = await setUpResubmittedLoad(server);
   const latestPath = await getSubmissionPath(server, batch);
 
   assertShows(await office.open(`${path}/manifest`), bins[1].code);

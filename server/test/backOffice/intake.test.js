@@ -40,6 +40,7 @@ for (const [searchText, details] of [
   ['fd-27-0410', { fruitDispatchNumber: 'FD-27-0410' }],
   ['27 0411', { fruitDispatchNumber: 'FD-27-0411' }],
   ['wr72htd', { vehicleReg: 'WR72 HTD' }],
+  ['au', { vehicleReg: 'AU71 RPF' }],
   ['cn23 bxe', { vehicleReg: 'CN23BXE' }],
 ]) {
   test(`finds a batch by "${searchText}"`, async () => {

@@ -1,3 +1,4 @@
+import * as operations from '../support/operations.js';
 import { createTestFarm } from '../support/testFarm.js';
 import { signInStaff } from './officeClient.js';
 
@@ -33,6 +34,18 @@ export async function submitLoad(
 export async function setUpLoad(server, details) {
   const { office, farm } = await setUpFarm(server);
   return { office, farm, ...(await submitLoad(server, farm, details)) };
+}
+
+/** Sets up a load that is rejected, then submitted without its second bin. `path` is the first submission's. */
+export async function setUpResubmittedLoad(server) {
+  const load = await setUpLoad(server);
+  const { office, farm, batch, bins, path } = load;
+  await office.submit(`${path}/reject`, { reason: 'One bin is missing.' });
+  await farm.grower.push([
+    operations.reopenBatch(batch.id),
+    operations.submitBatch(batch.id, [bins[0].id]),
+  ]);
+  return load;
 }
 
 /** Sets one timestamp column of a batch's submissions. */

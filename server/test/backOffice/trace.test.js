@@ -4,7 +4,12 @@ import * as operations from '../support/operations.js';
 import { createTestFarm } from '../support/testFarm.js';
 import { useTestServer } from '../support/testServer.js';
 import { assertShows } from './pageAssertions.js';
-import { pullBins, setUpFarm, setUpLoad } from './scenarios.js';
+import {
+  pullBins,
+  setUpFarm,
+  setUpLoad,
+  setUpResubmittedLoad,
+} from './scenarios.js';
 
 const server = useTestServer();
 
@@ -46,6 +51,26 @@ test('shows the farm, haulier, vehicle, people and times of a trip', async () =>
     'Accepted .*\\d:\\d\\d Priya Nair',
   ];
   assert.match(page.text, new RegExp(expectedStages.join(' ')));
+});
+
+test('counts a rejected and resubmitted batch as one trip', async () => {
+  const { office, bins } = await setUpResubmittedLoad(server);
+
+  const page = await office.open('/trace', { q: bins[0].code });
+
+  assert.match(
+    page.text,
+    / 1 trip .*An earlier submission was rejected by Priya Nair.*One bin is missing/,
+  );
+  assertOmits(page, 'Trip 2');
+});
+
+test('keeps the rejected trip of a bin that the resubmission left out', async () => {
+  const { office, bins } = await setUpResubmittedLoad(server);
+
+  const page = await office.open('/trace', { q: bins[1].code });
+
+  assert.match(page.text, / 1 trip .*Trip 1 .* Rejected Loaded/);
 });
 
 test('follows a bin from one farm to another', async () => {

@@ -1,10 +1,5 @@
 import { queryRecords } from '../../database/recordMapping.js';
 import { queryPage } from '../queries/pagination.js';
-import {
-  parseBinCode,
-  toPrefixPattern,
-  toSearchKey,
-} from '../queries/searchText.js';
 
 // A deleted bin has the status `retired`. `submission_id` is set while it is dispatched.
 const BINS = `
@@ -20,35 +15,32 @@ const BINS = `
   JOIN farms ON farms.id = bins.farm_id
   JOIN bin_types ON bin_types.id = bin_type_id`;
 
-/** Reads a page of bins that are not retired, by code. */
-export function listBins(client, query) {
-  const sql = `${BINS} WHERE NOT deleted AND ($1::uuid IS NULL OR bins.farm_id = $1)`;
-  return queryPage(
-    client,
-    { sql, values: [query.farmId], sortColumns: ['code'] },
-    query,
-  );
+/** Reads a page of bins in use, by code. Without a `tagPattern`, every bin matches. */
+export function listBinsByCode(client, { farmId, code, tagPattern }, cursors) {
+  const sql = `${BINS}
+    WHERE NOT deleted AND ($1::uuid IS NULL OR bins.farm_id = $1)
+      AND ($3::text IS NULL OR code = $2 OR tag_a LIKE $3 OR tag_b LIKE $3)`;
+  const values = [farmId, code, tagPattern];
+  return queryPage(client, { sql, values, sortColumns: ['code'] }, cursors);
 }
 
-/** Reads a page of bins that match `query.q`: first by code, then by the start of a tag ID. */
-export function searchBins(client, query) {
-  // Ordered by the matched tag, so a prefix that every tag shares reads one page of its index.
+/**
+ * Reads a page of the bins with a tag ID like `tagPattern`, by that tag ID, so
+ * that a prefix which every tag shares reads only one page of the tag index.
+ */
+export function listBinsByTag(client, tagPattern, cursors) {
   const sql = `
-    SELECT bin.*, matched_tag_id
-    FROM (
-      SELECT '' COLLATE "C" AS matched_tag_id, farm_id, id FROM bins WHERE code = $1 AND NOT deleted
-      UNION ALL
-      SELECT tag_id, farm_id, bin_id FROM bin_tags WHERE tag_id LIKE $2
-    ) AS match
-    JOIN (${BINS}) AS bin USING (farm_id, id)
-    WHERE ($3::uuid IS NULL OR farm_id = $3)
-      AND matched_tag_id = CASE WHEN code = $1 THEN '' WHEN tag_a LIKE $2 THEN tag_a ELSE tag_b END`;
-  const { q, farmId } = query;
-  const values = [parseBinCode(q), toPrefixPattern(toSearchKey(q)), farmId];
+    SELECT bin.*, tag_id FROM bin_tags, LATERAL (
+      ${BINS}
+      WHERE bins.farm_id = bin_tags.farm_id AND bins.id = bin_id
+        AND tag_id = CASE WHEN tag_a LIKE $1 THEN tag_a ELSE tag_b END
+      LIMIT 1
+    ) AS bin
+    WHERE tag_id LIKE $1`;
   return queryPage(
     client,
-    { sql, values, sortColumns: ['matched_tag_id'] },
-    query,
+    { sql, values: [tagPattern], sortColumns: ['tag_id'] },
+    cursors,
   );
 }
 

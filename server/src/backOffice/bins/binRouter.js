@@ -3,15 +3,14 @@ import { listFarmOptions } from '../farms/farmRepository.js';
 import { createFormHandler } from '../http/forms.js';
 import { farmListQuerySchema, parseParameters } from '../http/validation.js';
 import { renderPage } from '../http/views.js';
-import { listBins, searchBins } from './binRepository.js';
-import { getBin, replaceBinTag } from './binService.js';
+import { getBin, getBinPage, replaceBinTag } from './binService.js';
 
 /** Creates the routes under `/office/bins`. */
 export function createBinRouter(pool) {
   async function showList(request, response) {
     const query = parseParameters(farmListQuerySchema, request.query);
     const [page, farmOptions] = await Promise.all([
-      query.q ? searchBins(pool, query) : listBins(pool, query),
+      getBinPage(pool, query),
       listFarmOptions(pool),
     ]);
     renderPage(response, 'bins/list', { query, page, farmOptions });

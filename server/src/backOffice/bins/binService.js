@@ -9,8 +9,17 @@ import {
   requireFound,
 } from '../http/errors.js';
 import { parseForm } from '../http/validation.js';
-import { parseBinCode, toSearchKey } from '../queries/searchText.js';
-import { findBinsByTagIds, listBinRecords } from './binRepository.js';
+import {
+  parseBinCode,
+  toPrefixPattern,
+  toSearchKey,
+} from '../queries/searchText.js';
+import {
+  findBinsByTagIds,
+  listBinRecords,
+  listBinsByCode,
+  listBinsByTag,
+} from './binRepository.js';
 
 const replacementSchema = z
   .object({
@@ -28,6 +37,26 @@ const replacementSchema = z
     path: ['newTagId'],
     error: 'The new tag ID is the same as the old one.',
   });
+
+/** Reads a page of bins in use. `query.q` is a bin code or the start of a tag ID. */
+export async function getBinPage(pool, query) {
+  const { q, farmId } = query;
+  const code = parseBinCode(q);
+  const tagPattern = toPrefixPattern(toSearchKey(q));
+  if (farmId || !q) {
+    return listBinsByCode(pool, { farmId, code, tagPattern }, query);
+  }
+  const page = await listBinsByTag(pool, tagPattern, query);
+  // The bin with that code leads the first page.
+  const codeRecords = page.previousCursor
+    ? []
+    : await listBinRecords(pool, code);
+  const rows = [
+    ...codeRecords.filter(bin => bin.status !== 'retired'),
+    ...page.rows.filter(bin => bin.code !== code),
+  ];
+  return { ...page, rows };
+}
 
 /** Returns the current record of the bin with a code, or throws a 404 PageError. */
 export async function getBin(pool, code) {

@@ -1,5 +1,9 @@
 import { findMatchingFarmIds } from '../farms/farmRepository.js';
-import { toContainsPattern, toSearchKey } from '../queries/searchText.js';
+import {
+  toContainsPattern,
+  toPrefixPattern,
+  toSearchKey,
+} from '../queries/searchText.js';
 import { countRefusedSubmits } from '../refusals/refusalRepository.js';
 import { getRefusalPage } from '../refusals/refusalService.js';
 import {
@@ -9,6 +13,16 @@ import {
   listQueueTotals,
   searchSubmissions,
 } from './intakeRepository.js';
+
+const TRIGRAM_LENGTH = 3;
+
+// A trigram index can find a shorter key only at the start of a value.
+function toKeyPattern(searchText) {
+  const key = toSearchKey(searchText);
+  return key.length < TRIGRAM_LENGTH
+    ? toPrefixPattern(key)
+    : toContainsPattern(key);
+}
 
 function getTabPage(pool, timeZone, query) {
   switch (query.tab) {
@@ -40,7 +54,7 @@ export async function getIntake(pool, timeZone, query) {
 /** Finds submissions and refused submits by dispatch number, farm or vehicle. */
 export async function searchIntake(pool, query) {
   const search = {
-    keyPattern: toContainsPattern(toSearchKey(query.q)),
+    keyPattern: toKeyPattern(query.q),
     farmIds: await findMatchingFarmIds(pool, query.q),
   };
   const [page, refusalPage] = await Promise.all([

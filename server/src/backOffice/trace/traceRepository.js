@@ -7,7 +7,7 @@ import { parseBinCode, toSearchKey } from '../queries/searchText.js';
  * @typedef {{kind: 'bin' | 'dispatch', name: string}} TraceSubject
  */
 
-/** Has one row for each bin trip. */
+/** Has one row for each bin of each submission. */
 export const BIN_TRIP_TABLES = `submissions
   JOIN farms ON farms.id = farm_id
   JOIN submission_bins ON submission_id = submissions.id`;
@@ -43,7 +43,7 @@ export function findTraceSubjects(client, searchText) {
 export async function getTripTotals(client, { kind, name }) {
   const [totals] = await queryRecords(
     client,
-    `SELECT count(DISTINCT submission_id)::integer AS trip_count,
+    `SELECT count(DISTINCT (farm_id, batch_id))::integer AS trip_count,
        coalesce(sum(capacity_kg) FILTER (WHERE status = 'accepted'), 0) AS accepted_weight_kg
      FROM ${BIN_TRIP_TABLES} WHERE ${SUBJECT_COLUMNS[kind]} = $1`,
     [name],
@@ -51,15 +51,29 @@ export async function getTripTotals(client, { kind, name }) {
   return totals;
 }
 
-/** Reads a page of a subject's trips, newest first. A trip is one submission. */
+/**
+ * Reads a page of a subject's trips, newest first. A trip is one batch: its
+ * latest submission that lists the subject, with its `earlierRejections`.
+ */
 export function listTrips(client, { kind, name }, cursors) {
   const sql = `
-    SELECT submissions.*, farms.name AS farm_name, min(loaded_at) AS loaded_at,
-      string_agg(DISTINCT loaded_by_name, ', ') AS loaded_by_names,
-      array_agg(code ORDER BY code) AS bin_codes,
-      row_number() OVER (ORDER BY confirmed_at, submissions.id)::integer AS trip_number
-    FROM ${BIN_TRIP_TABLES} WHERE ${SUBJECT_COLUMNS[kind]} = $1
-    GROUP BY submissions.id, farms.id`;
+    SELECT trip.*, row_number() OVER (ORDER BY confirmed_at, id)::integer AS trip_number,
+      ARRAY(
+        SELECT json_build_object('id', id, 'decidedAt', decided_at,
+          'decidedByName', decided_by_name, 'rejectReason', reject_reason)
+        FROM submissions
+        WHERE farm_id = trip.farm_id AND batch_id = trip.batch_id
+          AND submission_number < trip.submission_number
+        ORDER BY submission_number DESC
+      ) AS earlier_rejections
+    FROM (
+      SELECT DISTINCT ON (farm_id, batch_id) submissions.*, farms.name AS farm_name,
+        min(loaded_at) AS loaded_at, string_agg(DISTINCT loaded_by_name, ', ') AS loaded_by_names,
+        array_agg(code ORDER BY code) AS bin_codes
+      FROM ${BIN_TRIP_TABLES} WHERE ${SUBJECT_COLUMNS[kind]} = $1
+      GROUP BY submissions.id, farms.id
+      ORDER BY farm_id, batch_id, submission_number DESC
+    ) AS trip`;
   const sortColumns = ['confirmed_at', 'id'];
   return queryPage(
     client,

@@ -35,8 +35,9 @@
   padding: 16px 24px 16px 20px;
 }
 
+/* Shrinks to its minimum before the details beside it wrap. */
 .load-summary .lorry {
-  flex: 0 100 218px;
+  flex: 0 100000 218px;
   min-width: 130px;
 }
 
