@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as operations from '../support/operations.js';
 import { createTestFarm } from '../support/testFarm.js';
 import { useTestServer } from '../support/testServer.js';
-import { assertShows } from './pageAssertions.js';
+import { assertOmits, assertShows } from './pageAssertions.js';
 import {
   pullBins,
   setUpFarm,
