@@ -12,24 +12,24 @@ import { batchesTable } from './tables';
  */
 
 // A draft holds the bins that point to it; any other batch holds its frozen list.
-const DRAFT_BINS = 'bins.batch_id = batches.id AND NOT bins.deleted';
-const FROZEN_BINS = 'bins.id IN (SELECT value FROM json_each(batches.bin_ids))';
+const DRAFT_BINS = 'bins WHERE bins.batch_id = batches.id AND NOT bins.deleted';
+const FROZEN_BINS = 'json_each(batches.bin_ids) JOIN bins ON bins.id = value';
 
 const SUBMITS = "entity_id = batches.id AND action = 'submitBatch'";
 
 // A scan or a submit restores a deleted draft on the server.
 const IS_VISIBLE = `(batches.status <> 'draft' OR NOT batches.deleted
-  OR EXISTS (SELECT 1 FROM bins WHERE ${DRAFT_BINS})
+  OR EXISTS (SELECT 1 FROM ${DRAFT_BINS})
   OR EXISTS (SELECT 1 FROM operations WHERE ${SUBMITS}))`;
 
-const getWeightSubquery = condition => `(
-  SELECT total(bin_types.capacity_kg) FROM bins
-  LEFT JOIN bin_types ON bin_types.id = bins.bin_type_id WHERE ${condition})`;
+const getWeightSubquery = bins => `(
+  SELECT total((SELECT capacity_kg FROM bin_types WHERE id = bins.bin_type_id))
+  FROM ${bins})`;
 
 const SELECT_BATCHES = `
   SELECT ${batchesTable.columns},
     iif(batches.status = 'draft',
-      (SELECT count(*) FROM bins WHERE ${DRAFT_BINS}),
+      (SELECT count(*) FROM ${DRAFT_BINS}),
       json_array_length(batches.bin_ids)) AS binCount,
     iif(batches.status = 'draft',
       ${getWeightSubquery(DRAFT_BINS)},
@@ -77,7 +77,7 @@ export const findLatestDraft = connection =>
     connection,
     `WHERE status = 'draft' AND ${IS_VISIBLE}
      ORDER BY max(updated_at, coalesce(
-       (SELECT max(added_to_batch_at) FROM bins WHERE ${DRAFT_BINS}), '')) DESC`,
+       (SELECT max(added_to_batch_at) FROM ${DRAFT_BINS}), '')) DESC`,
   );
 
 /** Lists batches by id, deleted ones included. */

@@ -1,4 +1,3 @@
-import { IN_LIST } from './defineTable';
 import { binsTable } from './tables';
 
 /**
@@ -80,11 +79,10 @@ export const listBinsByIds = async (connection, binIds) => {
   if (binIds.length === 0) {
     return [];
   }
-  const bins = await selectBins(connection, `WHERE bins.id ${IN_LIST}`, [
-    JSON.stringify(binIds),
-  ]);
-  return bins.sort(
-    (first, second) => binIds.indexOf(first.id) - binIds.indexOf(second.id),
+  return selectBins(
+    connection,
+    'JOIN json_each(?) AS list ON list.value = bins.id ORDER BY list.key',
+    [JSON.stringify(binIds)],
   );
 };
 
@@ -104,7 +102,10 @@ export const listBinsInBatch = (connection, batchId) =>
  * @param {{status?: string|null, search?: object|null, limit: number, offset: number}} query
  *   `search` is a result of `parseBinSearch`.
  */
-export const listBins = (connection, { status, search, limit, offset }) => {
+export const listBins = async (
+  connection,
+  { status, search, limit, offset },
+) => {
   const conditions = ['bins.deleted = 0'];
   const sortKeys = [NEWEST_FIRST];
   const parameters = [];
@@ -128,11 +129,15 @@ export const listBins = (connection, { status, search, limit, offset }) => {
       codeFragment,
     );
   }
-  return selectBins(
-    connection,
-    `WHERE ${conditions.join(' AND ')}
+  // The page is picked first, so that skipped and outranked rows are not joined.
+  const rows = await connection.execute(
+    `SELECT id FROM bins WHERE ${conditions.join(' AND ')}
      ORDER BY ${sortKeys.join(', ')} LIMIT ? OFFSET ?`,
     [...parameters, limit, offset],
+  );
+  return listBinsByIds(
+    connection,
+    rows.map(({ id }) => id),
   );
 };
 

@@ -68,7 +68,7 @@ export const recordFailedAttempt = (connection, operations, lastError) =>
 export const getQueueSummary = async connection => {
   const [summary] = await connection.execute(
     `SELECT
-       (SELECT count(DISTINCT entity_id) FROM operations WHERE refusal IS NULL) AS pendingCount,
+       (SELECT pending_count FROM queue_totals) AS pendingCount,
        (SELECT count(DISTINCT entity_id) FROM operations WHERE refusal IS NOT NULL) AS refusedCount,
        coalesce(
          (SELECT attempts FROM operations WHERE refusal IS NULL ORDER BY sequence LIMIT 1), 0

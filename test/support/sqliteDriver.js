@@ -8,6 +8,8 @@ export const createSqliteDriver = filePath => ({
     database.pragma("cipher = 'sqlcipher'");
     database.pragma('legacy = 4');
     database.pragma(`key = "x'${hexKey}'"`);
+    // op-sqlite compiles SQLCipher with this setting.
+    database.pragma('temp_store = MEMORY');
     return {
       execute: async (sql, parameters = []) => {
         const statement = database.prepare(sql);

@@ -1,3 +1,11 @@
+// A trigger body that runs when `row` is its record's only queued operation.
+const getPendingCountUpdate = (row, change) => `
+  WHEN ${row}.refusal IS NULL AND NOT EXISTS (
+    SELECT 1 FROM operations WHERE entity_id = ${row}.entity_id AND refusal IS NULL)
+  BEGIN
+    UPDATE queue_totals SET pending_count = pending_count ${change};
+  END`;
+
 export default [
   `CREATE TABLE settings (
     name TEXT PRIMARY KEY,
@@ -75,4 +83,14 @@ export default [
   )`,
   'CREATE INDEX operations_by_entity ON operations (entity_id, refusal)',
   'CREATE INDEX stopped_operations ON operations (entity_id) WHERE refusal IS NOT NULL',
+
+  // The number of records with queued operations. Every write reads it, so it
+  // is maintained here rather than counted from a queue of any length.
+  'CREATE TABLE queue_totals AS SELECT 0 AS pending_count',
+  `CREATE TRIGGER operation_inserted BEFORE INSERT ON operations
+   ${getPendingCountUpdate('NEW', '+ 1')}`,
+  `CREATE TRIGGER operation_stopped AFTER UPDATE OF refusal ON operations
+   ${getPendingCountUpdate('OLD', '- 1')}`,
+  `CREATE TRIGGER operation_deleted AFTER DELETE ON operations
+   ${getPendingCountUpdate('OLD', '- 1')}`,
 ];
