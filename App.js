@@ -5,6 +5,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import DoubleTapGuard from './src/components/base/DoubleTapGuard';
 import DialogProvider from './src/components/dialog/DialogProvider';
 import ToastProvider from './src/components/toast/ToastProvider';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
@@ -35,9 +36,11 @@ const App = ({ dependencies }) => {
               <QueryClientProvider client={runtime.queryClient}>
                 <ToastProvider>
                   <ErrorBoundary FallbackComponent={CrashScreen}>
-                    <DialogProvider>
-                      <RootNavigator />
-                    </DialogProvider>
+                    <DoubleTapGuard>
+                      <DialogProvider>
+                        <RootNavigator />
+                      </DialogProvider>
+                    </DoubleTapGuard>
                   </ErrorBoundary>
                 </ToastProvider>
               </QueryClientProvider>

@@ -1,5 +1,6 @@
-import { useRef } from 'react';
+import { useContext, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { PressPositionContext } from './DoubleTapGuard';
 
 /**
  * The base of every control. It calls `onPress` without arguments, and ignores
@@ -7,8 +8,14 @@ import { Pressable, StyleSheet } from 'react-native';
  */
 const AppPressable = ({ onPress, style, ...pressableProps }) => {
   const isPendingRef = useRef(false);
+  const reportPressPosition = useContext(PressPositionContext);
 
-  const handlePress = () => {
+  const handlePress = event => {
+    // A press from a keyboard or a screen reader has no position.
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    if (pageX) {
+      reportPressPosition({ x: pageX, y: pageY });
+    }
     if (isPendingRef.current) {
       return;
     }

@@ -5,7 +5,7 @@ import IconBadge from '../content/IconBadge';
 import MessageView from './MessageView';
 
 /** The MessageView of a failure. Its default text describes a failed read. */
-const ErrorView = ({ title, message, retryLabel, onRetry, children }) => {
+const ErrorView = ({ title, message, retryLabel, onRetry }) => {
   const { t } = useTranslation();
 
   return (
@@ -19,7 +19,6 @@ const ErrorView = ({ title, message, retryLabel, onRetry, children }) => {
         label={retryLabel ?? t('action.try_again')}
         onPress={onRetry}
       />
-      {children}
     </MessageView>
   );
 };
