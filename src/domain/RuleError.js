@@ -3,12 +3,10 @@ export class RuleError extends Error {
   /**
    * @param {string} reason Identifies the rule, e.g. `batch_not_draft`.
    * @param {string} message
-   * @param {object} [details] Data that a screen needs to explain the refusal.
    */
-  constructor(reason, message, details = {}) {
+  constructor(reason, message) {
     super(message);
     this.name = 'RuleError';
     this.reason = reason;
-    this.details = details;
   }
 }

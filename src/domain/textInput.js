@@ -26,7 +26,6 @@ export const assertMaxLengths = (values, fieldLimits) => {
       throw new RuleError(
         'too_long',
         `${field}.length must be at most ${maxLength}, received ${value.length}`,
-        { field, maxLength },
       );
     }
   }

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
+import { getBadgeStatus } from '../domain/syncBadge';
 import {
   discardRefusedChanges,
   listQueueEntries,
@@ -13,13 +14,12 @@ import { usePagedServiceQuery } from './useServiceQuery';
 /** Returns the whole sync state; see `syncSlice`. It changes with every scan. */
 export const useSyncStatus = () => useSelector(state => state.sync);
 
-/** Tells whether the device reports a network connection. */
-export const useIsConnected = () =>
-  useSelector(state => state.sync.isConnected);
+/** Returns one field of the sync state, and re-renders only when that changes. */
+export const useSyncValue = name => useSelector(state => state.sync[name]);
 
-/** Tells whether sync is waiting for the session-expired dialog to be shown. */
-export const useIsPasswordRequested = () =>
-  useSelector(state => state.sync.isPasswordRequested);
+/** Returns the result of `getBadgeStatus`. */
+export const useBadgeStatus = () =>
+  useSelector(state => getBadgeStatus(state.sync));
 
 /** Paged query of `listQueueEntries`. */
 export const useQueueEntries = () =>
@@ -34,6 +34,7 @@ export const useSyncActions = () => {
       await syncScheduler.syncNow();
       return store.getState().sync;
     },
+    syncIfConnected: syncScheduler.syncIfConnected,
     /** Asks the device again, and resolves to whether it is connected. */
     checkConnection: async () => {
       await syncScheduler.refreshConnectivity();

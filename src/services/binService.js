@@ -31,7 +31,6 @@ const assertTagsAvailable = async (connection, tagA, tagB) => {
       throw new RuleError(
         'duplicate_tag',
         `Tag ${tagId} belongs to bin ${existingBin.id}`,
-        { tagId, existingBin },
       );
     }
   }

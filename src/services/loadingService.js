@@ -85,8 +85,8 @@ export const addBinToBatch = async (
       : await findBinByTagId(connection, tagId);
     return addBinInTransaction(transaction, { draft, bin, movableBatchIds });
   });
-  // Since the last sync the bin may have been returned, or registered on another device.
-  if (result.outcome === 'dispatched' || result.outcome === 'unknownTag') {
+  // Since the last sync the bin may have been returned.
+  if (result.outcome === 'dispatched') {
     runtime.syncScheduler.syncIfConnected();
   }
   return result;

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { createFakeNfcReader } from '../../dev/fakeNfcReader';
 import i18n from '../../src/i18n';
+import { mockAppState } from './appState';
 import { addCleanup } from './cleanup';
 import { createTagId } from './deviceActions';
 import { createFailingDriver } from './testStorage';
@@ -45,6 +46,7 @@ export const renderApp = async device => {
   const databaseDriver = createFailingDriver(
     device.dependencies.databaseDriver,
   );
+  const emitAppState = mockAppState();
   await device.stop();
   await i18n.changeLanguage('en');
 
@@ -70,6 +72,7 @@ export const renderApp = async device => {
     advanceClock: durationMs => runInApp(() => clock.advance(durationMs)),
     scanTag: (tagId = createTagId()) =>
       runInApp(() => nfcReader.presentTag(tagId)),
+    setAppState: appState => runInApp(() => emitAppState(appState)),
     setConnected: isConnected =>
       runInApp(() => connectivity.setConnected(isConnected)),
     setNfcAvailability: availability =>

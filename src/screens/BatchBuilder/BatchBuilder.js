@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,6 +8,7 @@ import {
   ScreenLayout,
   SegmentedControl,
 } from '../../components';
+import { useDiscardPrompt } from '../common/useDiscardPrompt';
 import BuilderBanners from './BuilderBanners';
 import BuilderHeader from './BuilderHeader';
 import DispatchForm from './DispatchForm';
@@ -30,6 +31,11 @@ const BatchBuilder = ({ batch, requestedField }) => {
   const binListProps = useDraftBinList(batch);
   const [tab, setTab] = useState(getInitialTab(batch));
   const [hasReviewed, setHasReviewed] = useState(false);
+  const promptToDiscard = useDiscardPrompt();
+
+  usePreventRemove(Boolean(form.tooLongField), ({ data }) =>
+    promptToDiscard(data.action),
+  );
 
   useEffect(() => {
     if (requestedField) {
@@ -54,7 +60,11 @@ const BatchBuilder = ({ batch, requestedField }) => {
   };
 
   const handleReview = async () => {
-    if (await leaveForm()) {
+    const isSaved = await leaveForm();
+    // Review would show the stored value, which may be a valid-looking prefix of the typed one.
+    if (form.tooLongField) {
+      navigation.setParams({ requestedField: form.tooLongField });
+    } else if (isSaved) {
       setHasReviewed(true);
       navigation.navigate('Review', { batchId: batch.id });
     }

@@ -15,6 +15,7 @@ import { useBatchActions } from '../../hooks/batchHooks';
 import { usePermission } from '../../hooks/sessionHooks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { getLoadedCountText } from '../common/binText';
 
 const DeleteDraftButton = ({ batch }) => {
   const { t } = useTranslation('batchBuilder');
@@ -80,7 +81,7 @@ const BuilderHeader = ({ batch }) => {
         </SplitRow>
         <ProgressBar
           isOnHeader
-          label={`${batch.binCount} ${capacityText}`}
+          label={getLoadedCountText(t, batch.binCount)}
           value={batch.binCount}
           max={MAX_BINS_PER_BATCH}
         />

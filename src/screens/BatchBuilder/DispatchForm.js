@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -24,6 +25,7 @@ const IDENTIFIER_PROPS = {
 /** The dispatch fields of a draft. Empty required fields are marked once `hasReviewed`. */
 const DispatchForm = ({ batch, form, hasReviewed, requestedField }) => {
   const { t } = useTranslation('batchBuilder');
+  const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   const { data: recentHaulierNames = [] } = useRecentHaulierNames();
   const inputsRef = useRef({});
@@ -32,9 +34,18 @@ const DispatchForm = ({ batch, form, hasReviewed, requestedField }) => {
     { flexBasis: MIN_COLUMN_WIDTH * fontScale },
   ];
 
+  // A native input cannot take focus until its screen is back on the window. It
+  // is blurred first, because React Native already counts it as focused.
   useEffect(() => {
-    inputsRef.current[requestedField]?.focus();
-  }, [requestedField]);
+    const input = inputsRef.current[requestedField];
+    input?.focus();
+    return navigation.addListener('transitionEnd', ({ data }) => {
+      if (input && !data.closing) {
+        input.blur();
+        input.focus();
+      }
+    });
+  }, [navigation, requestedField]);
 
   const findVisibleBlocker = field => {
     const value = form.values[field];

@@ -15,7 +15,7 @@ const AUTOSAVE_DELAY_MS = 400;
  * Edits a draft's dispatch fields. Typed text is saved after a pause, on blur,
  * when the app leaves the foreground and on unmount. Until its field is saved
  * and blurred, it takes precedence over the stored value, so a sync cannot
- * overwrite it.
+ * overwrite it. Text that is too long to store stays on screen as `tooLongField`.
  */
 export const useDispatchForm = batch => {
   const { clock } = useDependencies();
@@ -56,14 +56,10 @@ export const useDispatchForm = batch => {
 
   const changeField = (field, text) => {
     setTypedValues(values => ({ ...values, [field]: text }));
-    // Text that is too long to store clears the field. Otherwise a valid-looking
-    // prefix of it, saved while typing, could be submitted.
-    const storedText = isDispatchValueTooLong(field, text) ? '' : text;
-    unsavedValuesRef.current = {
-      ...unsavedValuesRef.current,
-      [field]: storedText,
-    };
-    autosaveTimer.start(AUTOSAVE_DELAY_MS);
+    if (!isDispatchValueTooLong(field, text)) {
+      unsavedValuesRef.current = { ...unsavedValuesRef.current, [field]: text };
+      autosaveTimer.start(AUTOSAVE_DELAY_MS);
+    }
   };
 
   const isUnstored = ([field, text]) =>
@@ -82,6 +78,9 @@ export const useDispatchForm = batch => {
   return {
     values: { ...getDispatchDetails(batch), ...typedValues },
     editedField,
+    tooLongField: Object.keys(typedValues).find(field =>
+      isDispatchValueTooLong(field, typedValues[field]),
+    ),
     startEditing: setEditedField,
     changeField,
     finishEditing,

@@ -16,6 +16,7 @@ import { sizes, spacing } from '../../theme';
 import DispatchValue from '../common/DispatchValue';
 import FieldGrid from '../common/FieldGrid';
 import { useLoadText } from '../common/useLoadText';
+import { usePasswordPrompt } from '../SignIn/usePasswordPrompt';
 import BatchNotices from './BatchNotices';
 import ShareDocketButton from './ShareDocketButton';
 import Timeline from './Timeline';
@@ -27,6 +28,7 @@ const BatchDetail = ({ batch }) => {
   const { reopenBatch } = useBatchActions();
   const getLoadText = useLoadText();
   const batchId = batch.id;
+  usePasswordPrompt();
 
   return (
     <ScreenLayout

@@ -20,6 +20,16 @@ test('a submission that has not been sent is waiting for signal', async () => {
   expect(screen.getByText('Waiting for signal')).toBeVisible();
 });
 
+test('a submission held by an expired session says that it needs the password', async () => {
+  const { api, app } = await renderSubmittedBatch();
+  api.expireTokens();
+  await app.triggerSync();
+
+  await pressButton('Keep working offline');
+
+  expect(screen.getByText('Waiting for your password')).toBeVisible();
+});
+
 test('a synced submission has reached the processor', async () => {
   const { app } = await renderSubmittedBatch();
 

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import BinLocationList from '../common/BinLocationList';
 import RefusedSubmitBanner from '../common/RefusedSubmitBanner';
+import { useQueuedSubmitText } from '../common/useQueuedSubmitText';
 
 /** Says whether a batch has reached the processor, why it was rejected, and what was left off. */
 const BatchNotices = ({ batch }) => {
   const { t } = useTranslation('batches');
   const navigation = useNavigation();
+  const queuedText = useQueuedSubmitText();
   const { status, submitState, refusedSubmit, omittedBins } = batch;
   const isQueued = submitState === 'queued';
   const handleOpenSyncDetails = () => navigation.navigate('SyncDetails');
@@ -25,8 +27,7 @@ const BatchNotices = ({ batch }) => {
           isAlert
           tone="warning"
           icon="cloud-upload"
-          title={t('queued.title')}
-          message={t('queued.message')}
+          {...queuedText}
           onPress={handleOpenSyncDetails}
         />
       )}

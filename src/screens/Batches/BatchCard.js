@@ -14,10 +14,13 @@ import {
 } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { joinDetails } from '../common/joinDetails';
 import { useLoadText } from '../common/useLoadText';
+import { useQueuedSubmitText } from '../common/useQueuedSubmitText';
 
 const BatchNotice = ({ batch }) => {
   const { t } = useTranslation('batches');
+  const queuedText = useQueuedSubmitText();
 
   if (batch.submitState === 'refused') {
     return (
@@ -35,7 +38,7 @@ const BatchNotice = ({ batch }) => {
         isCompact
         tone="warning"
         icon="cloud-upload"
-        title={t('queued.title')}
+        title={queuedText.title}
       />
     );
   }
@@ -52,10 +55,10 @@ const BatchCard = ({ batch }) => {
   const { formatWeekdayDate } = useFormatters();
   const navigation = useNavigation();
   const getLoadText = useLoadText();
-  const subtitleParts = [
+  const subtitle = joinDetails(
     batch.fruitDispatchNumber,
     formatWeekdayDate(batch.confirmedAt ?? batch.createdAt),
-  ];
+  );
 
   return (
     <Card
@@ -69,7 +72,7 @@ const BatchCard = ({ batch }) => {
               {t('batch_name', { number: batch.localNumber })}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {subtitleParts.filter(Boolean).join(' · ')}
+              {subtitle}
             </AppText>
           </View>
           <BatchStatusChip status={batch.status} />

@@ -68,7 +68,9 @@ export const useBinFooter = (bin, isNew) => {
   const { t } = useTranslation('bins');
   const navigation = useNavigation();
   const removeBin = useBinRemoval();
-  const canEditBin = usePermission('editBin') && bin.status === 'registered';
+  const isRegistered = bin.status === 'registered';
+  const canEditBin = usePermission('editBin') && isRegistered;
+  const canDeleteBin = usePermission('deleteBin') && isRegistered;
 
   if (bin.isRegistrationRefused) {
     return (
@@ -99,11 +101,13 @@ export const useBinFooter = (bin, isNew) => {
     <>
       {canEditBin && (
         <ButtonRow isEven={isNew}>
-          <DeleteBinButton
-            bin={bin}
-            label={t('common:action.delete')}
-            isCompact={isNew}
-          />
+          {canDeleteBin && (
+            <DeleteBinButton
+              bin={bin}
+              label={t('common:action.delete')}
+              isCompact={isNew}
+            />
+          )}
           <Button
             variant={isNew ? 'outline' : 'primary'}
             icon="create-outline"

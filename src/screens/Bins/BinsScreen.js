@@ -13,6 +13,7 @@ import {
 import { useBinCounts, useBinList } from '../../hooks/binHooks';
 import { useSession } from '../../hooks/sessionHooks';
 import { getPagedListProps } from '../common/getPagedListProps';
+import { joinDetails } from '../common/joinDetails';
 import NoBinsFoundView from '../common/NoBinsFoundView';
 import ScanToFindFooter from './ScanToFindFooter';
 import { useScanToFind } from './useScanToFind';
@@ -40,10 +41,10 @@ const BinsScreen = ({ navigation }) => {
   const totalCount =
     counts && counts.registered + counts.inBatch + counts.dispatched;
   const isFarmEmpty = totalCount === 0;
-  const subtitleParts = [
+  const subtitle = joinDetails(
     totalCount && t('common:bin_count', { count: totalCount }),
     farm?.name,
-  ];
+  );
 
   const handleRegister = () => navigation.navigate('RegisterBin');
   const handleOpenBin = useCallback(
@@ -61,7 +62,7 @@ const BinsScreen = ({ navigation }) => {
       header={
         <ScreenHeader
           title={t('title')}
-          subtitle={subtitleParts.filter(Boolean).join(' · ')}
+          subtitle={subtitle}
           right={
             !isFarmEmpty && (
               <IconButton

@@ -22,12 +22,12 @@ export const useScanToFind = () => {
     }
     handleStop();
     await scanner.stopScanning();
-    const { isSuccess, bin } = await lookUpTag({ tagId });
-    playVibration(bin ? 'added' : 'refused');
+    const lookup = await lookUpTag({ tagId });
+    playVibration(lookup.bin ? 'added' : 'refused');
+    const isUnknown = lookup.isSuccess && !lookup.bin;
+    const { bin } = isUnknown ? await promptToRegister({ tagId }) : lookup;
     if (bin) {
       navigation.navigate('BinDetail', { binId: bin.id });
-    } else if (isSuccess) {
-      await promptToRegister({ tagId });
     }
   };
 

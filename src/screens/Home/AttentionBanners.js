@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
+import { useQueuedSubmitText } from '../common/useQueuedSubmitText';
 
 const APPEARANCE = {
   refused: { tone: 'danger', icon: 'warning' },
@@ -12,6 +13,7 @@ const APPEARANCE = {
 const AttentionBanners = ({ batches }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const queuedText = useQueuedSubmitText();
 
   return batches.map(batch => {
     const kind = batch.submitState ?? 'rejected';
@@ -20,7 +22,9 @@ const AttentionBanners = ({ batches }) => {
         key={batch.id}
         {...APPEARANCE[kind]}
         title={t(`banner.${kind}.title`, { number: batch.localNumber })}
-        message={t(`banner.${kind}.message`)}
+        message={
+          kind === 'queued' ? queuedText.message : t(`banner.${kind}.message`)
+        }
         onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
       />
     );

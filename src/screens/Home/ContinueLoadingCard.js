@@ -15,6 +15,7 @@ import {
 import { MAX_BINS_PER_BATCH } from '../../domain/submission';
 import { useFormatters } from '../../hooks/useFormatters';
 import { sizes, spacing } from '../../theme';
+import { getLoadedCountText } from '../common/binText';
 
 const NoDraftCard = () => {
   const { t } = useTranslation('home');
@@ -41,7 +42,7 @@ const ContinueLoadingCard = ({ draft }) => {
   if (!draft) {
     return <NoDraftCard />;
   }
-  const binCountText = `${draft.binCount} ${t('of_bin_count', { count: MAX_BINS_PER_BATCH })}`;
+  const binCountText = getLoadedCountText(t, draft.binCount);
 
   return (
     <Card style={styles.card}>

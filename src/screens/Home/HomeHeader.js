@@ -9,8 +9,9 @@ import {
   SplitRow,
 } from '../../components';
 import { useSession } from '../../hooks/sessionHooks';
-import { useSyncStatus } from '../../hooks/syncHooks';
+import { useSyncValue } from '../../hooks/syncHooks';
 import CurrentSyncBadge from '../common/CurrentSyncBadge';
+import { joinDetails } from '../common/joinDetails';
 import { useLastSyncText } from '../common/useLastSyncText';
 import FarmCounts from './FarmCounts';
 import { useHomeMenu } from './useHomeMenu';
@@ -19,7 +20,7 @@ const SyncSummaryPanel = () => {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const lastSyncText = useLastSyncText();
-  const { isSessionExpired } = useSyncStatus();
+  const isSessionExpired = useSyncValue('isSessionExpired');
 
   return (
     <HeaderPanel
@@ -41,18 +42,18 @@ const HomeHeader = ({ summary }) => {
   const { t } = useTranslation('home');
   const { farm, user } = useSession();
   const openMenu = useHomeMenu();
-  const subtitleParts = [
+  const subtitle = joinDetails(
     farm?.growerCode,
     user.displayName,
     t(`common:role.${user.role}`),
-  ];
+  );
 
   return (
     <ScreenHeader
       left={<Logo />}
       title={farm?.name ?? t('common:app_name')}
       titleVariant="heading"
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={subtitle}
       right={
         <IconButton icon="menu" label={t('menu.open')} onPress={openMenu} />
       }

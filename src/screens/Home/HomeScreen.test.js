@@ -66,6 +66,17 @@ test('a double tap on New batch creates one batch', async () => {
   );
 });
 
+test('syncs when the app returns from the background', async () => {
+  const { app } = await renderHome();
+  await pressButton('New batch');
+  await pressButton('Go back');
+
+  await app.setAppState('background');
+  await app.setAppState('active');
+
+  expect(screen.getByText('All synced')).toBeVisible();
+});
+
 test('Sync now says when it has failed', async () => {
   await renderUnsentBatch();
 

@@ -14,6 +14,7 @@ import { useSession } from '../../hooks/sessionHooks';
 import { useSyncStatus } from '../../hooks/syncHooks';
 import { sizes, spacing } from '../../theme';
 import CurrentSyncBadge from '../common/CurrentSyncBadge';
+import { joinDetails } from '../common/joinDetails';
 import { useLastSyncText } from '../common/useLastSyncText';
 
 const getInitials = displayName =>
@@ -79,9 +80,7 @@ const MenuSheet = ({ languageName, onClose }) => {
           </IconBadge>
         }
         title={user.displayName}
-        subtitle={[t(`common:role.${user.role}`), farm?.name]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails(t(`common:role.${user.role}`), farm?.name)}
       />
       <Divider />
       <MenuRow

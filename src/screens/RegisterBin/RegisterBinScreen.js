@@ -6,14 +6,14 @@ import {
   ScreenLayout,
 } from '../../components';
 import { useBinTypeOptions } from '../../hooks/binHooks';
-import { useSyncStatus } from '../../hooks/syncHooks';
+import { useSyncValue } from '../../hooks/syncHooks';
 import RecordLoader from '../common/RecordLoader';
 import { useSyncNow } from '../common/useSyncNow';
 import RegistrationForm from './RegistrationForm';
 
 const NoBinTypesScreen = ({ onBack }) => {
   const { t } = useTranslation('registerBin');
-  const { isSyncing } = useSyncStatus();
+  const isSyncing = useSyncValue('isSyncing');
   const handleSyncNow = useSyncNow();
 
   return (

@@ -105,12 +105,12 @@ test('changing the type keeps the scanned tags', async () => {
   expect(screen.getByText('04A2B91C5F6E80')).toBeVisible();
 });
 
-test('Back returns to the previous step', async () => {
+test('Back returns to the scanning step with both tags', async () => {
   await renderNotesStep();
 
   await pressButton('Go back');
 
-  expect(screen.getByText('Now scan Tag B')).toBeVisible();
+  expect(screen.getByText('Both tags are read')).toBeVisible();
 });
 
 test('Close asks before discarding scanned tags', async () => {

@@ -29,10 +29,11 @@ const RegistrationForm = ({ binTypeOptions, presets }) => {
   const [chosenBinTypeId, setChosenBinTypeId] = useState(presets.binTypeId);
   const [notes, setNotes] = useState('');
   const registration = useRegistration({
-    isTypeConfirmed: Boolean(presets.binTypeId),
+    step: presets.binTypeId ? 'tags' : 'type',
     tagA: presets.tagA ?? null,
   });
   const { tagA, tagB, refusedTag, nextLetter } = registration;
+  const hasInput = Boolean(tagA || notes);
 
   const binTypeId = chosenBinTypeId ?? binTypeOptions.lastBinTypeId;
   const binType = binTypeOptions.binTypes.find(({ id }) => id === binTypeId);
@@ -47,13 +48,13 @@ const RegistrationForm = ({ binTypeOptions, presets }) => {
     onTag: registration.handleTag,
   });
 
-  // Back returns to the previous step. Close and the iOS swipe ask before discarding a scan.
+  // Back returns to the previous step. Close and the iOS swipe ask before discarding input.
   usePreventRemove(
-    step !== 'type' || Boolean(tagA),
+    step !== 'type' || hasInput,
     async ({ data: { action } }) => {
       if (action.type === 'GO_BACK' && step !== 'type') {
-        registration.returnToPreviousStep();
-      } else if (['GO_BACK', 'POP'].includes(action.type) && tagA) {
+        registration.goToPreviousStep();
+      } else if (['GO_BACK', 'POP'].includes(action.type) && hasInput) {
         await promptToDiscard(action);
       } else {
         navigation.dispatch(action);
@@ -108,7 +109,7 @@ const RegistrationForm = ({ binTypeOptions, presets }) => {
           <Button
             label={t(tagB ? 'type.next_notes' : 'type.next_tags')}
             isDisabled={!binType}
-            onPress={registration.confirmType}
+            onPress={registration.goToNextStep}
           />
         }
       >

@@ -36,9 +36,11 @@ const TagSlot = ({ letter, tagId, isWaiting }) =>
 const ScanStep = ({ header, registration, scanner }) => {
   const { t } = useTranslation('registerBin');
   const { height } = useScaledWindowSize();
-  const { tagA, nextLetter, refusedTag } = registration;
+  const { tagA, tagB, nextLetter, refusedTag } = registration;
   const isScanning = scanner.status === 'scanning';
-  const title = t('scan.title', { letter: nextLetter });
+  const title = tagB
+    ? t('scan.complete')
+    : t('scan.title', { letter: nextLetter });
   const illustrationWidth = Math.min(
     MAX_ILLUSTRATION_WIDTH,
     height - RESERVED_HEIGHT,
@@ -56,15 +58,22 @@ const ScanStep = ({ header, registration, scanner }) => {
           {tagA && (
             <Button
               variant="scanSoft"
-              label={t('scan.rescan')}
-              onPress={registration.clearTagA}
+              label={t('scan.rescan', { letter: tagB ? 'B' : 'A' })}
+              onPress={registration.clearLastTag}
             />
           )}
-          <Button
-            variant="scan"
-            label={t('scan.action', { letter: nextLetter })}
-            onPress={scanner.startScanning}
-          />
+          {tagB ? (
+            <Button
+              label={t('scan.next')}
+              onPress={registration.goToNextStep}
+            />
+          ) : (
+            <Button
+              variant="scan"
+              label={t('scan.action', { letter: nextLetter })}
+              onPress={scanner.startScanning}
+            />
+          )}
         </ButtonRow>
       }
     >
@@ -84,13 +93,15 @@ const ScanStep = ({ header, registration, scanner }) => {
           graphic={
             hasIllustration && (
               <Illustration
-                name={`scanTag${nextLetter}`}
+                name={tagB ? 'binWithTags' : `scanTag${nextLetter}`}
                 width={illustrationWidth}
               />
             )
           }
           title={title}
-          message={t(tagA ? 'scan.second_message' : 'scan.first_message')}
+          message={
+            !tagB && t(tagA ? 'scan.second_message' : 'scan.first_message')
+          }
         />
       </Card>
       <TagSlot
@@ -98,7 +109,11 @@ const ScanStep = ({ header, registration, scanner }) => {
         tagId={tagA}
         isWaiting={isScanning && nextLetter === 'A'}
       />
-      <TagSlot letter="B" isWaiting={isScanning && nextLetter === 'B'} />
+      <TagSlot
+        letter="B"
+        tagId={tagB}
+        isWaiting={isScanning && nextLetter === 'B'}
+      />
     </ScreenLayout>
   );
 };

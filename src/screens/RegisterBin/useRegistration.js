@@ -4,18 +4,11 @@ import { playVibration } from '../../utils/vibration';
 
 export const STEPS = ['type', 'tags', 'notes'];
 
-const getStep = (isTypeConfirmed, tagB) => {
-  if (!isTypeConfirmed) {
-    return 'type';
-  }
-  return tagB ? 'notes' : 'tags';
-};
-
 /**
  * Holds the step and the scanned tags of a registration.
  * `refusedTag` is the last scan, if it was refused: `{tagId, existingBin}`, with
  * no `existingBin` when it repeats Tag A.
- * @param {{isTypeConfirmed: boolean, tagA: string|null}} initialValues
+ * @param {{step: string, tagA: string|null}} initialValues
  */
 export const useRegistration = initialValues => {
   const { lookUpTag } = useBinActions();
@@ -24,9 +17,8 @@ export const useRegistration = initialValues => {
     tagB: null,
     refusedTag: null,
   });
-  const { isTypeConfirmed, tagA, tagB, refusedTag } = state;
-  const step = getStep(isTypeConfirmed, tagB);
-  const isAwaitingTag = step === 'tags' && !refusedTag?.existingBin;
+  const { step, tagA, tagB, refusedTag } = state;
+  const isAwaitingTag = step === 'tags' && !tagB && !refusedTag?.existingBin;
   const updateState = changes =>
     setState(current => ({ ...current, refusedTag: null, ...changes }));
 
@@ -38,13 +30,11 @@ export const useRegistration = initialValues => {
     const isAccepted = isSuccess && !existingBin && tagId !== tagA;
     playVibration(isAccepted ? 'added' : 'refused');
     if (isAccepted) {
-      updateState(tagA ? { tagB: tagId } : { tagA: tagId });
+      updateState(tagA ? { tagB: tagId, step: 'notes' } : { tagA: tagId });
     } else if (isSuccess) {
       updateState({ refusedTag: { tagId, existingBin } });
     }
   };
-
-  const changeType = () => updateState({ isTypeConfirmed: false });
 
   return {
     step,
@@ -54,11 +44,11 @@ export const useRegistration = initialValues => {
     isAwaitingTag,
     nextLetter: tagA ? 'B' : 'A',
     handleTag,
-    changeType,
-    confirmType: () => updateState({ isTypeConfirmed: true }),
+    changeType: () => updateState({ step: 'type' }),
+    goToNextStep: () => updateState({ step: tagB ? 'notes' : 'tags' }),
     dismissRefusedTag: () => updateState({}),
-    clearTagA: () => updateState({ tagA: null }),
-    returnToPreviousStep: () =>
-      step === 'notes' ? updateState({ tagB: null }) : changeType(),
+    clearLastTag: () => updateState(tagB ? { tagB: null } : { tagA: null }),
+    goToPreviousStep: () =>
+      updateState({ step: STEPS[STEPS.indexOf(step) - 1] }),
   };
 };

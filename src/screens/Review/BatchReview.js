@@ -14,6 +14,7 @@ import { useBatchActions } from '../../hooks/batchHooks';
 import { usePermission, useSession } from '../../hooks/sessionHooks';
 import { getBlockerMessage } from '../common/dispatchText';
 import DocketCard from '../common/DocketCard';
+import { joinDetails } from '../common/joinDetails';
 import BlockerList from './BlockerList';
 
 /** The read-only summary of a draft, and its confirmation. */
@@ -46,12 +47,10 @@ const BatchReview = ({ batch }) => {
       header={
         <ScreenHeader
           title={t('title')}
-          subtitle={[
+          subtitle={joinDetails(
             t('common:batch_name', { number: batch.localNumber }),
             farm?.name,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           onBack={navigation.goBack}
         />
       }

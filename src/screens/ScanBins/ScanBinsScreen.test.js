@@ -174,6 +174,37 @@ test('Register this bin keeps the tag as Tag A and returns with the bin added', 
   expect(screen.getByText('Ready for the next bin')).toBeVisible();
 });
 
+describe('an unknown tag', () => {
+  test('signals that scanning has stopped', async () => {
+    const { app } = await renderScanning();
+
+    await app.scanTag();
+
+    expectVibration('paused');
+  });
+
+  test('is added without a question if a sync brings its bin', async () => {
+    const { app, otherDevice } = await renderScanning();
+    const bin = await otherDevice.registerBin();
+    await otherDevice.syncNow();
+
+    await app.scanTag(bin.tagA);
+
+    expectBinCount(1);
+  });
+
+  test('is not asked about while the previous one is being registered', async () => {
+    const { app } = await renderScanning();
+    await runInApp(() =>
+      ['04000001', '04000002'].forEach(app.nfcReader.presentTag),
+    );
+
+    await pressButton('Register this bin');
+
+    expect(screen.getByText('Choose a bin type')).toBeVisible();
+  });
+});
+
 test('a paused scan resumes with one tap', async () => {
   const { app } = await renderScanning();
   await runInApp(() => app.nfcReader.interruptScan('cancelled'));

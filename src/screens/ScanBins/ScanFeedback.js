@@ -21,6 +21,11 @@ const NOTICES = {
   notSaved: { tone: 'danger' },
 };
 
+const getNotice = ({ outcome = 'notSaved', sourceBatch }) =>
+  sourceBatch?.status === 'rejected'
+    ? { tone: 'danger', messageKey: 'advice.rejected' }
+    : NOTICES[outcome];
+
 const LastBinPanel = ({ bin, onUndo }) => {
   const { t } = useTranslation('scanning');
   const styles = useThemedStyles(createStyles);
@@ -49,13 +54,13 @@ const LastBinPanel = ({ bin, onUndo }) => {
 
 const LastScanResult = ({
   scanner,
-  lastOutcome,
+  lastResult,
   resultTitle,
   lastAddedBin,
   undoLastAddition,
 }) => {
   const { t } = useTranslation('scanning');
-  const notice = NOTICES[lastOutcome];
+  const notice = lastResult && getNotice(lastResult);
 
   if (scanner.problemMessage) {
     return <Banner isAlert tone="warning" title={scanner.problemMessage} />;

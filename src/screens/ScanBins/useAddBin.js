@@ -17,17 +17,17 @@ export const useAddBin = batch => {
     addBinToBatch({ ...binReference, batchId: batch.id, movableBatchIds });
 
   const promptToMove = async result => {
-    const answer = await openDialog(close => (
+    const choice = await openDialog(close => (
       <MoveBinDialog
         result={result}
         batchNumber={batch.localNumber}
         onClose={close}
       />
     ));
-    if (!answer) {
+    if (!choice) {
       return result;
     }
-    if (answer === 'moveAll') {
+    if (choice === 'moveAll') {
       movableBatchIdsRef.current.push(result.sourceBatch.id);
     }
     return addBin({ binId: result.bin.id }, [result.sourceBatch.id]);

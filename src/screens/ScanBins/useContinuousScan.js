@@ -1,10 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { MAX_BINS_PER_BATCH } from '../../domain/submission';
 import { useBatchActions } from '../../hooks/batchHooks';
 import { playVibration } from '../../utils/vibration';
-import { getOutcomeTitle } from '../common/binText';
+import { getLoadedCountText, getOutcomeTitle } from '../common/binText';
 import { getFailureMessage } from '../common/useFailureToast';
 import { useScanSession } from '../common/useScanSession';
 import { useUnknownTagPrompt } from '../common/useUnknownTagPrompt';
@@ -13,6 +13,14 @@ import { useAddBin } from './useAddBin';
 const getVibration = ({ outcome }) =>
   outcome === 'added' || outcome === 'repeated' ? outcome : 'refused';
 
+const waitForFocus = navigation =>
+  new Promise(resolve => {
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      resolve();
+    });
+  });
+
 /**
  * Adds every scanned bin to `batch` while the screen is focused.
  * @param {object} batch A draft.
@@ -20,6 +28,7 @@ const getVibration = ({ outcome }) =>
  */
 export const useContinuousScan = (batch, registeredBinId) => {
   const { t } = useTranslation('scanning');
+  const navigation = useNavigation();
   const { addBin, promptToMove } = useAddBin(batch);
   const { removeBinFromBatch } = useBatchActions();
   const promptToRegister = useUnknownTagPrompt();
@@ -35,13 +44,11 @@ export const useContinuousScan = (batch, registeredBinId) => {
     result.isSuccess
       ? getOutcomeTitle(t, result)
       : getFailureMessage(t, result.error);
-  const getCountText = binCount =>
-    `${binCount} ${t('common:of_bin_count', { count: MAX_BINS_PER_BATCH })}`;
 
   const reportResult = result => {
     playVibration(getVibration(result));
     AccessibilityInfo.announceForAccessibility(
-      `${getResultTitle(result)}. ${getCountText(result.binCount ?? batch.binCount)}`,
+      `${getResultTitle(result)}. ${getLoadedCountText(t, result.binCount ?? batch.binCount)}`,
     );
     setLastResult(result);
     if (result.outcome === 'added') {
@@ -52,29 +59,42 @@ export const useContinuousScan = (batch, registeredBinId) => {
     }
   };
 
-  // The reader stops for each question, because the iOS NFC sheet takes every touch.
+  const resolveUnknownTag = async (tagId, result) => {
+    const { bin, isRegistering } = await promptToRegister({
+      tagId,
+      batchId: batch.id,
+    });
+    if (bin) {
+      await handleTag(tagId);
+    } else if (isRegistering) {
+      // Tags that were already read stay queued until the registration ends.
+      await waitForFocus(navigation);
+    } else {
+      reportResult(result);
+    }
+  };
+
   const handleTag = async tagId => {
     const result = await addBin({ tagId });
-    if (result.outcome === 'inOtherDraft') {
-      playVibration('refused');
-      await scanner.stopScanning();
-      reportResult(await promptToMove(result));
-      scanner.startScanning();
+    if (!['inOtherDraft', 'unknownTag'].includes(result.outcome)) {
+      reportResult(result);
       return;
     }
-    reportResult(result);
-    if (result.outcome === 'unknownTag') {
-      await scanner.stopScanning();
-      if (!(await promptToRegister({ tagId, batchId: batch.id }))) {
-        scanner.startScanning();
-      }
+    // The reader stops for a question, because the iOS NFC sheet takes every touch.
+    playVibration('paused');
+    await scanner.stopScanning();
+    if (result.outcome === 'inOtherDraft') {
+      reportResult(await promptToMove(result));
+    } else {
+      await resolveUnknownTag(tagId, result);
     }
+    scanner.startScanning();
   };
 
   const resultTitle = lastResult && getResultTitle(lastResult);
   const scanner = useScanSession({
     isActive: true,
-    message: `${getCountText(batch.binCount)}\n${resultTitle ?? t('ready.message')}`,
+    message: `${getLoadedCountText(t, batch.binCount)}\n${resultTitle ?? t('ready.message')}`,
     onTag: handleTag,
   });
 
@@ -85,7 +105,7 @@ export const useContinuousScan = (batch, registeredBinId) => {
 
   return {
     scanner,
-    lastOutcome: lastResult && (lastResult.outcome ?? 'notSaved'),
+    lastResult,
     resultTitle,
     lastAddedBin: batch.bins.find(bin => bin.id === lastAddition?.binId),
     undoLastAddition,

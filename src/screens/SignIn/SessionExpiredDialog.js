@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconDialog, PasswordField } from '../../components';
 import { useSession, useSessionActions } from '../../hooks/sessionHooks';
-import { useSyncStatus } from '../../hooks/syncHooks';
+import { useSyncValue } from '../../hooks/syncHooks';
 import { getSignInErrorMessage } from './getSignInErrorMessage';
 
 /** Asks for the signed-in account's password so that the queue can resume. */
 const SessionExpiredDialog = ({ onClose }) => {
   const { t } = useTranslation('session');
   const { user } = useSession();
-  const { pendingCount } = useSyncStatus();
+  const pendingCount = useSyncValue('pendingCount');
   const { renewSession } = useSessionActions();
   const [password, setPassword] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);

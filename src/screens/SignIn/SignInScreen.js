@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import limits from '../../domain/limits.json';
 import { useSessionActions } from '../../hooks/sessionHooks';
-import { useIsConnected } from '../../hooks/syncHooks';
+import { useSyncValue } from '../../hooks/syncHooks';
 import { spacing } from '../../theme';
 import ConnectionNeededScreen from './ConnectionNeededScreen';
 import { getSignInErrorMessage } from './getSignInErrorMessage';
@@ -20,7 +20,7 @@ import SignInHeader from './SignInHeader';
 /** Takes the credentials that the processor issued. */
 const SignInScreen = () => {
   const { t } = useTranslation('session');
-  const isConnected = useIsConnected();
+  const isConnected = useSyncValue('isConnected');
   const { signIn } = useSessionActions();
   const passwordRef = useRef(null);
   const [username, setUsername] = useState('');

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDialog } from '../../components';
-import { useIsPasswordRequested, useSyncActions } from '../../hooks/syncHooks';
+import { useSyncActions, useSyncValue } from '../../hooks/syncHooks';
 import SessionExpiredDialog from './SessionExpiredDialog';
 
 /**
@@ -12,7 +12,7 @@ export const usePasswordPrompt = () => {
   const { isDialogOpen, openDialog } = useDialog();
   const { dismissPasswordRequest } = useSyncActions();
   const isFocused = useIsFocused();
-  const isPasswordRequested = useIsPasswordRequested();
+  const isPasswordRequested = useSyncValue('isPasswordRequested');
   const isPromptingRef = useRef(false);
 
   useEffect(() => {

@@ -1,16 +1,16 @@
 import { SyncBadge } from '../../components';
-import { getBadgeStatus } from '../../domain/syncBadge';
-import { useSyncStatus } from '../../hooks/syncHooks';
+import { useBadgeStatus, useSyncValue } from '../../hooks/syncHooks';
 
 /** The sync badge. "All synced" is withheld until the first download has finished. */
 const CurrentSyncBadge = () => {
-  const syncStatus = useSyncStatus();
-  const status = getBadgeStatus(syncStatus);
+  const status = useBadgeStatus();
+  const pendingCount = useSyncValue('pendingCount');
+  const lastSyncAt = useSyncValue('lastSyncAt');
 
-  if (status === 'synced' && !syncStatus.lastSyncAt) {
+  if (status === 'synced' && !lastSyncAt) {
     return null;
   }
-  return <SyncBadge status={status} pendingCount={syncStatus.pendingCount} />;
+  return <SyncBadge status={status} pendingCount={pendingCount} />;
 };
 
 export default CurrentSyncBadge;

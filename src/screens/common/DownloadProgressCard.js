@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, ProgressBar, SplitRow } from '../../components';
-import { useSyncStatus } from '../../hooks/syncHooks';
+import { useSyncValue } from '../../hooks/syncHooks';
 
 /** Shows the progress of a download that takes several requests. */
 const DownloadProgressCard = () => {
   const { t } = useTranslation('sync');
-  const { downloadProgress } = useSyncStatus();
+  const downloadProgress = useSyncValue('downloadProgress');
 
   if (!downloadProgress) {
     return null;

@@ -1,3 +1,9 @@
+import { MAX_BINS_PER_BATCH } from '../../domain/submission';
+
+/** Returns, for example, "38 of 60 bins". */
+export const getLoadedCountText = (t, binCount) =>
+  `${binCount} ${t('common:of_bin_count', { count: MAX_BINS_PER_BATCH })}`;
+
 /** Returns a bin's code, or its Tag A while it has no code. */
 export const getBinName = bin => bin.code ?? bin.tagA;
 

@@ -9,9 +9,12 @@ export const useSyncNow = () => {
   const { syncNow } = useSyncActions();
 
   return async () => {
-    const { failureKind, isSessionExpired, lastSyncAt } = await syncNow();
+    const { failureKind, isSessionExpired, lastSyncAt, refusedCount } =
+      await syncNow();
     if (failureKind) {
       showToast({ tone: 'warning', message: t('result.failed') });
+    } else if (refusedCount > 0) {
+      showToast({ tone: 'danger', message: t('result.refused') });
     } else if (lastSyncAt && !isSessionExpired) {
       showToast({ message: t('result.finished') });
     }

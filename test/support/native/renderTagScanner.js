@@ -4,11 +4,12 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, renderHook } from '@testing-library/react-native';
-import { AppState, Vibration, View } from 'react-native';
+import { Vibration, View } from 'react-native';
 
 import { createFakeNfcReader } from '../../../dev/fakeNfcReader';
 import { DependenciesContext } from '../../../src/hooks/useDependencies';
 import { useTagScanner } from '../../../src/hooks/useTagScanner';
+import { mockAppState } from '../appState';
 
 const Stack = createNativeStackNavigator();
 
@@ -20,13 +21,7 @@ export const runInAct = action =>
 
 /** Renders `useScanner(options)` on a focused screen and starts scanning. */
 export const renderTagScanner = async (options, useScanner = useTagScanner) => {
-  const appStateListeners = new Set();
-  jest
-    .spyOn(AppState, 'addEventListener')
-    .mockImplementation((_type, listener) => {
-      appStateListeners.add(listener);
-      return { remove: () => appStateListeners.delete(listener) };
-    });
+  const emitAppState = mockAppState();
   Vibration.vibrate.mockClear();
 
   const navigation = createNavigationContainerRef();
@@ -59,7 +54,6 @@ export const renderTagScanner = async (options, useScanner = useTagScanner) => {
     setOptions: changes => rerender({ ...initialProps, ...changes }),
     presentTags: (...tagIds) =>
       runInAct(() => tagIds.forEach(nfcReader.presentTag)),
-    setAppState: appState =>
-      runInAct(() => appStateListeners.forEach(listener => listener(appState))),
+    setAppState: appState => runInAct(() => emitAppState(appState)),
   };
 };

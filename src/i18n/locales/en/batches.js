@@ -24,7 +24,8 @@ export default {
   },
   queued: {
     title: 'Waiting for signal',
-    message: 'Saved on this phone. The processor does not have it yet.',
+    message:
+      'The processor does not have it yet. Keep Cassis open where there is signal.',
   },
   received: {
     title: 'Reached the processor',
@@ -76,5 +77,10 @@ export default {
     total: 'Total',
     share: 'Share docket',
     failed: 'The docket could not be shared. Try again.',
+  },
+  queued_expired: {
+    title: 'Waiting for your password',
+    message:
+      'The processor does not have it yet. Use Sync now to sign in again.',
   },
 };

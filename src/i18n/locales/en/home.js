@@ -25,7 +25,6 @@ export default {
     },
     queued: {
       title: 'Batch {{number}} has not been sent yet',
-      message: 'Keep Cassis open where there is signal.',
     },
     refused: {
       title: 'Batch {{number}}: submission refused',

@@ -23,7 +23,9 @@ export default {
     first_message: 'Hold the phone against the first tag until it vibrates.',
     second_message: 'Hold the phone against the second tag until it vibrates.',
     action: 'Scan Tag {{letter}}',
-    rescan: 'Rescan A',
+    rescan: 'Rescan {{letter}}',
+    complete: 'Both tags are read',
+    next: 'Next',
   },
   equal_tags: {
     title: 'Tags must differ',

@@ -24,6 +24,7 @@ export default {
     dispatched: 'If it has come back empty, scan it again after the next sync.',
     batch_full:
       'A batch holds at most {{limit}} bins. Start a new one for the rest.',
+    rejected: 'Its batch was rejected. Reopen that batch to free its bins.',
   },
   unknown: {
     title: 'Unknown tag',

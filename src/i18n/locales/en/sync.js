@@ -30,6 +30,7 @@ export default {
   result: {
     finished: 'Sync finished',
     failed: 'Could not sync. Your work is safe on this phone.',
+    refused: 'Some changes were refused. See Sync details.',
   },
   download: {
     title: 'Downloading your farm',

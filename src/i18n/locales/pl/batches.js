@@ -26,10 +26,11 @@ export default {
   },
   queued: {
     title: 'Czeka na zasięg',
-    message: 'Zapisana w tym telefonie. Przetwórnia jeszcze jej nie ma.',
+    message:
+      'Przetwórnia jeszcze jej nie ma. Zostaw aplikację otwartą tam, gdzie jest zasięg.',
   },
   received: {
-    title: 'Dotarła do przetwórni',
+    title: 'Zgłoszenie dotarło do przetwórni',
     message: 'Punkt przyjęć rozpatrzy ją po przyjeździe ciężarówki.',
   },
   rejection_reason: 'Powód odrzucenia',
@@ -82,5 +83,10 @@ export default {
     total: 'Razem',
     share: 'Udostępnij kwit',
     failed: 'Nie udało się udostępnić kwitu. Spróbuj ponownie.',
+  },
+  queued_expired: {
+    title: 'Czeka na Twoje hasło',
+    message:
+      'Przetwórnia jeszcze jej nie ma. Zsynchronizuj, aby zalogować się ponownie.',
   },
 };

@@ -33,7 +33,6 @@ export default {
     },
     queued: {
       title: 'Partia {{number}} nie została jeszcze przesłana',
-      message: 'Zostaw Cassis otwarte tam, gdzie jest zasięg.',
     },
     refused: {
       title: 'Partia {{number}}: zgłoszenie nieprzyjęte',

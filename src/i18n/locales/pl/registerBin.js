@@ -20,10 +20,12 @@ export default {
   },
   scan: {
     title: 'Teraz zeskanuj tag {{letter}}',
-    first_message: 'Przyłóż telefon do pierwszego tagu, aż zawibruje.',
-    second_message: 'Przyłóż telefon do drugiego tagu, aż zawibruje.',
+    first_message: 'Przytrzymaj telefon przy pierwszym tagu, aż zawibruje.',
+    second_message: 'Przytrzymaj telefon przy drugim tagu, aż zawibruje.',
     action: 'Skanuj tag {{letter}}',
-    rescan: 'Powtórz A',
+    rescan: 'Powtórz {{letter}}',
+    complete: 'Oba tagi odczytane',
+    next: 'Dalej',
   },
   equal_tags: {
     title: 'Tagi muszą się różnić',
@@ -32,7 +34,7 @@ export default {
   duplicate: {
     title: 'Ten tag jest już na skrzyni',
     message:
-      'Tag może należeć tylko do jednej skrzyni, więc nie można z nim zapisać tej.',
+      'Tag może należeć tylko do jednej skrzyni, więc nie można go użyć ponownie.',
     heading: 'Skrzynia z tym tagiem',
     view_bin: 'Zobacz skrzynię',
     scan_again: 'Zeskanuj inny tag',

@@ -24,6 +24,8 @@ export default {
     dispatched: 'Jeśli wróciła pusta, zeskanuj ją ponownie po synchronizacji.',
     batch_full:
       'Limit skrzyń w partii to {{limit}}. Dla pozostałych zacznij nową.',
+    rejected:
+      'Jej partia została odrzucona. Otwórz ją ponownie, aby zwolnić skrzynie.',
   },
   unknown: {
     title: 'Nieznany tag',

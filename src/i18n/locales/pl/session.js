@@ -45,7 +45,7 @@ export default {
     unsent_many: '{{count, number}} zmian nie zostało jeszcze wysłanych',
     unsent_other: '{{count, number}} zmian nie zostało jeszcze wysłanych',
     unsent_message:
-      'Wylogowanie usuwa z telefonu niewysłaną pracę, więc najpierw zsynchronizuj. Ponowne logowanie wymaga internetu.',
+      'Wylogowanie usuwa z telefonu niewysłane dane, więc najpierw zsynchronizuj. Ponowne logowanie wymaga internetu.',
     erase_title_one: 'Usunąć {{count, number}} niewysłaną zmianę?',
     erase_title_few: 'Usunąć {{count, number}} niewysłane zmiany?',
     erase_title_many: 'Usunąć {{count, number}} niewysłanych zmian?',
@@ -63,7 +63,7 @@ export default {
     reset: 'Zresetuj Cassis na tym telefonie',
     reset_title: 'Usunąć wszystko, co zapisano w Cassis?',
     reset_message:
-      'Niewysłana praca przepadnie na zawsze. Zsynchronizowane skrzynie i partie wrócą po zalogowaniu, które wymaga internetu.',
+      'Niewysłane dane przepadną na zawsze. Zsynchronizowane skrzynie i partie wrócą po zalogowaniu, które wymaga internetu.',
     reset_confirm: 'Usuń i zacznij od nowa',
   },
   crash: {

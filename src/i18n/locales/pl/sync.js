@@ -31,6 +31,7 @@ export default {
     finished: 'Synchronizacja zakończona',
     failed:
       'Synchronizacja nie powiodła się. Dane są bezpieczne w tym telefonie.',
+    refused: 'Części zmian nie przyjęto. Zobacz szczegóły synchronizacji.',
   },
   download: {
     title: 'Pobieranie danych',

@@ -26,14 +26,15 @@ export default {
   },
   queued: {
     title: 'Se așteaptă semnal',
-    message: 'Salvat pe acest telefon. Procesatorul nu îl are încă.',
+    message:
+      'Procesatorul nu îl are încă. Ține Cassis deschis unde există semnal.',
   },
   received: {
-    title: 'A ajuns la procesator',
+    title: 'Datele au ajuns la procesator',
     message: 'Recepția îl va accepta sau respinge la sosirea camionului.',
   },
   rejection_reason: 'Motivul respingerii',
-  reopen: 'Redeschide ca ciornă',
+  reopen: 'Redeschide drept ciornă',
   omitted: {
     title_one: '{{count, number}} ladă scanată a rămas pe dinafară',
     title_few: '{{count, number}} lăzi scanate au rămas pe dinafară',
@@ -41,9 +42,9 @@ export default {
     message:
       'Scanate pe alt telefon, dar lipsesc din lista confirmată. Anunță procesatorul dacă sunt în camion.',
   },
-  view_contents_one: 'Vezi {{count, number}} ladă și notele',
-  view_contents_few: 'Vezi {{count, number}} lăzi și notele',
-  view_contents_other: 'Vezi {{count, number}} de lăzi și notele',
+  view_contents_one: 'Vezi {{count, number}} ladă și observațiile',
+  view_contents_few: 'Vezi {{count, number}} lăzi și observațiile',
+  view_contents_other: 'Vezi {{count, number}} de lăzi și observațiile',
   timeline: 'Istoric',
   event: {
     created: {
@@ -78,7 +79,12 @@ export default {
   docket: {
     title: 'Aviz de expediere',
     total: 'Total',
-    share: 'Distribuie avizul',
+    share: 'Trimite avizul',
     failed: 'Avizul nu a putut fi distribuit. Încearcă din nou.',
+  },
+  queued_expired: {
+    title: 'Se așteaptă parola ta',
+    message:
+      'Procesatorul nu îl are încă. Sincronizează pentru a te reconecta.',
   },
 };

@@ -69,7 +69,7 @@ export default {
     haulier: 'Transportator',
     vehicle_registration: 'Număr de înmatriculare',
     driver: 'Șofer',
-    notes: 'Note',
+    notes: 'Observații',
     optional: '(opțional)',
   },
   password: {

@@ -29,7 +29,6 @@ export default {
     },
     queued: {
       title: 'Lotul {{number}} nu a fost transmis încă',
-      message: 'Ține Cassis deschis unde există semnal.',
     },
     refused: {
       title: 'Lotul {{number}}: trimitere refuzată',

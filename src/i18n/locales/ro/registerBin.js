@@ -3,7 +3,7 @@ export default {
   step: {
     type: 'Tip',
     tags: 'Etichete',
-    notes: 'Note',
+    notes: 'Observații',
   },
   no_types: {
     title: 'Tipurile de lăzi nu sunt descărcate încă – conectează-te o dată',
@@ -23,7 +23,9 @@ export default {
     first_message: 'Ține telefonul lipit de prima etichetă până vibrează.',
     second_message: 'Ține telefonul lipit de a doua etichetă până vibrează.',
     action: 'Scanează {{letter}}',
-    rescan: 'Rescanează A',
+    rescan: 'Rescanează {{letter}}',
+    complete: 'Ambele etichete sunt citite',
+    next: 'Continuă',
   },
   equal_tags: {
     title: 'Etichetele trebuie să fie diferite',

@@ -24,6 +24,8 @@ export default {
     dispatched: 'Dacă s-a întors goală, scaneaz-o din nou după sincronizare.',
     batch_full:
       'Numărul maxim de lăzi într-un lot este {{limit}}. Începe altul pentru restul.',
+    rejected:
+      'Lotul ei a fost respins. Redeschide acel lot pentru a elibera lăzile.',
   },
   unknown: {
     title: 'Etichetă necunoscută',

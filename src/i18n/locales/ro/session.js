@@ -9,7 +9,7 @@ export default {
   forgotten_password: 'Ai uitat parola? Întreabă procesatorul.',
   language: 'Limbă',
   refusal: {
-    wrong_credentials: 'Nume de utilizator sau parolă greșită',
+    wrong_credentials: 'Numele de utilizator sau parola sunt greșite',
     account_disabled: 'Acest cont este dezactivat. Întreabă procesatorul.',
     too_many_attempts:
       'Prea multe încercări. Așteaptă câteva minute, apoi încearcă din nou.',

@@ -30,6 +30,7 @@ export default {
   result: {
     finished: 'Sincronizare încheiată',
     failed: 'Sincronizarea a eșuat. Datele sunt în siguranță pe acest telefon.',
+    refused: 'Unele modificări au fost refuzate. Vezi detaliile sincronizării.',
   },
   download: {
     title: 'Se descarcă datele fermei',
