@@ -60,10 +60,10 @@ const checkFinalState = async world => {
   const { devices, model } = world;
   for (const device of devices) {
     device.storage.cancelFailure();
-    await deviceSteps.connectDevice(world, device);
+    device.connectivity.setConnected(true);
   }
-  // The first round renews expired sessions; the second downloads what they sent.
-  for (const device of [...devices, ...devices]) {
+  // Round 1 may end in a 401, round 2 sends everything, round 3 downloads it.
+  for (const device of [...devices, ...devices, ...devices]) {
     await deviceSteps.syncFully(world, device);
   }
   for (const device of devices) {

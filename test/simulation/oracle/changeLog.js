@@ -11,7 +11,6 @@ import { pickFields } from './pickFields';
  * @property {object} [operation] The SyncOp that carried it.
  * @property {string} [reason] Set once the device has stored a refusal.
  * @property {boolean} [isRetry]
- * @property {boolean} [isAbandoned] The user deleted its record after the refusal.
  */
 
 const CREATIONS = ['registerBin', 'createBatch'];
@@ -88,11 +87,9 @@ export const createChangeLog = () => {
       addChange('submitBatch', batchId, submission);
     },
     recordDeletion: (action, entityId) => {
-      const refusedChanges = listRefusedChanges(entityId);
-      if (isCreationRefused(entityId)) {
-        removeChanges(refusedChanges);
-      } else {
-        refusedChanges.forEach(change => (change.isAbandoned = true));
+      const isLocalOnly = isCreationRefused(entityId);
+      removeChanges(listRefusedChanges(entityId));
+      if (!isLocalOnly) {
         addChange(action, entityId);
       }
     },

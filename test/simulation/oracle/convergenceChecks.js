@@ -32,6 +32,13 @@ export const checkConvergence = async (model, device) => {
     assert(record, `The device lacks record ${expectedId}`);
     checkRecord(farm, record);
   }
+  for (const { action, entityId } of changes) {
+    const isVisible = records.some(({ id }) => id === entityId);
+    assert(
+      isVisible || action !== 'submitBatch',
+      `Batch ${entityId} has a refused submit and is hidden`,
+    );
+  }
   const extraRecords = records.filter(
     ({ id, refusedBins = [] }) =>
       !expectedIds.includes(id) &&
