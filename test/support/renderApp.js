@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { createFakeNfcReader } from '../../dev/fakeNfcReader';
@@ -8,11 +7,10 @@ import { addCleanup } from './cleanup';
 import { createTagId } from './deviceActions';
 import { createFailingDriver } from './testStorage';
 
-// The database driver and the fake API settle in microtasks. With React Query
-// doing the same, one async act() covers all the work that an event causes.
-notifyManager.setScheduler(queueMicrotask);
-
-/** Runs `callback` and waits for the app's reaction to it. */
+/**
+ * Runs `callback` and waits for the app's reaction. The database driver, the fake
+ * API and React Query all settle in microtasks, so one async act() covers it.
+ */
 export const runInApp = callback =>
   act(async () => {
     await callback();

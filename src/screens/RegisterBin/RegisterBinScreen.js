@@ -1,34 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyListView,
-  ScreenHeader,
-  ScreenLayout,
-} from '../../components';
+import { EmptyListView, ScreenHeader, ScreenLayout } from '../../components';
 import { useBinTypeOptions } from '../../hooks/binHooks';
-import { useSyncValue } from '../../hooks/syncHooks';
 import RecordLoader from '../common/RecordLoader';
-import { useSyncNow } from '../common/useSyncNow';
+import SyncNowButton from '../common/SyncNowButton';
 import RegistrationForm from './RegistrationForm';
 
 const NoBinTypesScreen = ({ onBack }) => {
   const { t } = useTranslation('registerBin');
-  const isSyncing = useSyncValue('isSyncing');
-  const handleSyncNow = useSyncNow();
 
   return (
     <ScreenLayout
       header={
         <ScreenHeader title={t('common:action.register_bin')} onBack={onBack} />
       }
-      footer={
-        <Button
-          icon="sync"
-          label={t('common:action.sync_now')}
-          isBusy={isSyncing}
-          onPress={handleSyncNow}
-        />
-      }
+      footer={<SyncNowButton />}
     >
       <EmptyListView
         icon="cloud-download-outline"

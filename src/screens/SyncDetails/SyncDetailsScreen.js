@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyListView,
-  ScreenHeader,
-  ScreenLayout,
-} from '../../components';
+import { EmptyListView, ScreenHeader, ScreenLayout } from '../../components';
 import { isStopped } from '../../domain/operations';
-import { useQueueEntries, useSyncStatus } from '../../hooks/syncHooks';
+import { useQueueEntries, useSyncValue } from '../../hooks/syncHooks';
 import CurrentSyncBadge from '../common/CurrentSyncBadge';
 import DownloadProgressCard from '../common/DownloadProgressCard';
 import { getPagedListProps } from '../common/getPagedListProps';
 import { useLastSyncText } from '../common/useLastSyncText';
-import { useSyncNow } from '../common/useSyncNow';
+import SyncNowButton from '../common/SyncNowButton';
 import { usePasswordPrompt } from '../SignIn/usePasswordPrompt';
 import RefusedEntryCard from './RefusedEntryCard';
 import SyncStatePanel from './SyncStatePanel';
@@ -23,9 +18,8 @@ const isRefused = entry => entry.operations.some(isStopped);
 const SyncDetailsScreen = ({ navigation }) => {
   const { t } = useTranslation('sync');
   const query = useQueueEntries();
-  const { isSyncing, downloadProgress } = useSyncStatus();
+  const downloadProgress = useSyncValue('downloadProgress');
   const lastSyncText = useLastSyncText();
-  const handleSyncNow = useSyncNow();
   usePasswordPrompt();
 
   const renderEntry = ({ item, index }) =>
@@ -64,14 +58,7 @@ const SyncDetailsScreen = ({ navigation }) => {
         }),
         rowGap: 0,
       }}
-      footer={
-        <Button
-          icon="sync"
-          label={t('common:action.sync_now')}
-          isBusy={isSyncing}
-          onPress={handleSyncNow}
-        />
-      }
+      footer={<SyncNowButton />}
     >
       {downloadProgress && <DownloadProgressCard />}
     </ScreenLayout>
