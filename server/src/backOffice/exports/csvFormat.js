@@ -1,4 +1,4 @@
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 
 const IDENTIFIER_KEYS = [
   'fruitDispatchNumber',
@@ -44,16 +44,25 @@ function escapeIdentifier(value, { column }) {
   return isAmbiguous ? `'${value}` : value;
 }
 
-/** Creates a stream that turns bin trips into CSV that is safe to open in a spreadsheet. */
-export function createCsvStream(timeZone) {
-  return stringify({
-    columns: getColumnHeaders(timeZone),
-    header: true,
-    // Without a byte order mark, Excel decodes the file in the system code page.
-    bom: true,
-    record_delimiter: 'windows',
-    quoted_string: true,
-    escape_formulas: true,
-    cast: { string: escapeIdentifier },
-  });
+/**
+ * Yields CSV that is safe to open in a spreadsheet, one chunk for each page of
+ * bin trips. A chunk for each row would cost a gzip call for each row.
+ * @param {AsyncIterable<object[]>} binTripPages At least one, which may be empty.
+ * @param {string} timeZone
+ */
+export async function* formatCsv(binTripPages, timeZone) {
+  let isFirstPage = true;
+  for await (const binTrips of binTripPages) {
+    yield stringify(binTrips, {
+      columns: getColumnHeaders(timeZone),
+      header: isFirstPage,
+      // Without a byte order mark, Excel decodes the file in the system code page.
+      bom: isFirstPage,
+      record_delimiter: 'windows',
+      quoted_string: true,
+      escape_formulas: true,
+      cast: { string: escapeIdentifier },
+    });
+    isFirstPage = false;
+  }
 }

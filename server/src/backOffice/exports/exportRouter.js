@@ -4,16 +4,15 @@ import { applyFormError } from '../http/forms.js';
 import { parseParameters } from '../http/validation.js';
 import { renderPage } from '../http/views.js';
 import { traceQuerySchema } from '../trace/traceService.js';
-import { createCsvStream } from './csvFormat.js';
+import { formatCsv } from './csvFormat.js';
 import { createDispatchExport, createTraceExport } from './exportService.js';
 
 /** Creates the routes of the CSV downloads. */
 export function createExportRouter(pool, timeZone) {
-  async function sendCsv(response, { fileName, binTrips }) {
+  async function sendCsv(response, { fileName, binTripPages }) {
     try {
       await pipeline(
-        binTrips,
-        createCsvStream(timeZone),
+        formatCsv(binTripPages, timeZone),
         response.attachment(fileName),
       );
     } catch (error) {

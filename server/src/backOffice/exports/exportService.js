@@ -6,7 +6,7 @@ import { listBinTrips, listSubmissionsInRange } from './exportRepository.js';
 
 const EARLIEST_DATE = '1900-01-01';
 
-/** @typedef {{fileName: string, binTrips: AsyncIterable<object>}} CsvExport */
+/** @typedef {{fileName: string, binTripPages: AsyncIterable<object[]>}} CsvExport */
 
 function defineDate(label) {
   const error = `Enter a real date as the ${label}.`;
@@ -24,12 +24,12 @@ const dateRangeSchema = z
 
 // Reads one page of submissions at a time, so memory stays flat and a slow
 // download holds no database connection.
-async function* readBinTrips(pool, listSubmissions, options) {
+async function* readBinTripPages(pool, listSubmissions, options) {
   let after;
   do {
     const page = await listSubmissions({ after });
     const submissionIds = page.rows.map(submission => submission.id);
-    yield* await listBinTrips(pool, { submissionIds, ...options });
+    yield await listBinTrips(pool, { submissionIds, ...options });
     after = page.nextCursor;
   } while (after);
 }
@@ -45,7 +45,10 @@ export async function createTraceExport(pool, timeZone, query) {
   const listSubmissions = cursors => listTrips(pool, subject, cursors);
   return {
     fileName: `cassis-trace-${subject.name}.csv`,
-    binTrips: readBinTrips(pool, listSubmissions, { binCode, timeZone }),
+    binTripPages: readBinTripPages(pool, listSubmissions, {
+      binCode,
+      timeZone,
+    }),
   };
 }
 
@@ -59,6 +62,6 @@ export function createDispatchExport(pool, timeZone, form) {
     listSubmissionsInRange(pool, { from, to, timeZone }, cursors);
   return {
     fileName: `cassis-dispatches-${from}-to-${to}.csv`,
-    binTrips: readBinTrips(pool, listSubmissions, { timeZone }),
+    binTripPages: readBinTripPages(pool, listSubmissions, { timeZone }),
   };
 }
