@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
@@ -12,8 +13,14 @@ import { requireAccount } from './middleware/authentication.js';
 import { handleApiError } from './middleware/errorHandler.js';
 import { createSyncRouter } from './sync/syncRouter.js';
 
-// Holds a whole page of changes, which then needs one thread pool round trip.
-const COMPRESSION_CHUNK_BYTES = 96 * 1024;
+const API_COMPRESSION_OPTIONS = {
+  // Holds a whole page of changes, which then needs one thread pool round trip.
+  chunkSize: 96 * 1024,
+  // On a rural link, the bytes saved take several times longer than the extra work.
+  level: zlibConstants.Z_BEST_COMPRESSION,
+  // Skips short chance matches in random IDs, which cost more than their literals.
+  strategy: zlibConstants.Z_FILTERED,
+};
 
 /** Creates the Express application: the back office and the JSON API. */
 export function createApp({ pool, config, logger }) {
@@ -25,12 +32,15 @@ export function createApp({ pool, config, logger }) {
 
   app.use(createRequestLogger(logger));
   app.use(helmet.strictTransportSecurity({ includeSubDomains: false }));
-  app.use(compression({ chunkSize: COMPRESSION_CHUNK_BYTES }));
 
   // Mounted first: the request validator responds 404 to undocumented paths.
-  app.use('/office', createBackOfficeRouter({ pool, config, logger }));
+  app.use(
+    '/office',
+    compression(),
+    createBackOfficeRouter({ pool, config, logger }),
+  );
 
-  app.use(setApiHeaders);
+  app.use(setApiHeaders, compression(API_COMPRESSION_OPTIONS));
   app.use('/auth', express.json({ limit: '4kb' }));
   // Authentication precedes parsing, so an anonymous body is never inflated.
   app.use('/sync', requireAccount(authService), express.json({ limit: '2mb' }));
