@@ -26,6 +26,8 @@ const openConnection = async ({ databaseDriver, keyStore }) => {
   const key = storedKey ?? generateKey();
   const connection = await databaseDriver.open(key);
   try {
+    // After an Android activity restart, the previous connection may still be closing.
+    await connection.execute('PRAGMA busy_timeout = 5000');
     // This read fails if the file holds data under another key. A new key is
     // therefore stored only for an empty file, and before the first write, so
     // a key store that wrongly reports no key never loses the real one.
