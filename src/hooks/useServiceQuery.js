@@ -31,6 +31,7 @@ const createRowCache = () => {
 const useLocalQueryOptions = (name, input) => ({
   queryKey: [LOCAL_QUERY_KEY, name, input],
   subscribed: useIsFocused(),
+  notifyOnChangeProps: ['data', 'status'],
 });
 
 /** Reads `service(runtime, input)`, and again after each local write or sync. */
