@@ -19,6 +19,13 @@ const ShortcutGrid = () => {
   const navigation = useNavigation();
   const canListBins = usePermission('listBins');
   const handleNewBatch = useNewBatch();
+  const batchesShortcut = (
+    <Shortcut
+      icon="layers"
+      label={t('batches:title')}
+      onPress={() => navigation.navigate('Batches')}
+    />
+  );
 
   return (
     <View style={styles.grid}>
@@ -42,12 +49,9 @@ const ShortcutGrid = () => {
           label={t('action.new_batch')}
           onPress={handleNewBatch}
         />
-        <Shortcut
-          icon="layers"
-          label={t('batches:title')}
-          onPress={() => navigation.navigate('Batches')}
-        />
+        {canListBins && batchesShortcut}
       </View>
+      {!canListBins && <View style={styles.fullRow}>{batchesShortcut}</View>}
     </View>
   );
 };
@@ -57,6 +61,7 @@ export default ShortcutGrid;
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.buttonGap },
   column: { flexGrow: 1, maxWidth: '100%', gap: spacing.buttonGap },
+  fullRow: { width: '100%' },
   shortcut: {
     flexDirection: 'row',
     flexGrow: 1,

@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   ButtonRow,
+  ErrorLine,
   HintLine,
   ScreenHeader,
   ScreenLayout,
@@ -29,7 +30,8 @@ const BatchReview = ({ batch }) => {
   );
   const { id: batchId, blockers } = batch;
   const isDraft = batch.status === 'draft';
-  const hasChanged = !isSameSubmission(batch, reviewedSubmission);
+  const hasChanged =
+    canSubmitBatch && !isSameSubmission(batch, reviewedSubmission);
   const dispatchNumberBlocker = blockers.find(
     ({ field, reason }) =>
       field === 'fruitDispatchNumber' && reason !== 'required',
@@ -56,21 +58,7 @@ const BatchReview = ({ batch }) => {
       }
       footer={
         <>
-          {hasChanged && canSubmitBatch && (
-            <Banner
-              isAlert
-              tone="warning"
-              title={t('changed.title')}
-              message={t('changed.message')}
-            >
-              <Button
-                isCompact
-                variant="outline"
-                label={t('changed.action')}
-                onPress={() => setReviewedSubmission(getSubmission(batch))}
-              />
-            </Banner>
-          )}
+          {hasChanged && <ErrorLine message={t('changed.reminder')} />}
           <ButtonRow>
             <Button
               variant="outline"
@@ -89,6 +77,21 @@ const BatchReview = ({ batch }) => {
         </>
       }
     >
+      {hasChanged && (
+        <Banner
+          isAlert
+          tone="warning"
+          title={t('changed.title')}
+          message={t('changed.message')}
+        >
+          <Button
+            isCompact
+            variant="outline"
+            label={t('changed.action')}
+            onPress={() => setReviewedSubmission(getSubmission(batch))}
+          />
+        </Banner>
+      )}
       {blockers.length > 0 && (
         <BlockerList
           blockers={blockers}

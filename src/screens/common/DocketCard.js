@@ -53,7 +53,7 @@ const DocketCard = ({ batch, dispatchNumberError }) => {
           />
           <LabeledValue
             variant="title"
-            style={styles.total}
+
             label={t('weight_estimated', {
               weight: formatTonnes(batch.estimatedWeightKg),
             })}
@@ -97,7 +97,6 @@ const createStyles = ({ colors }) =>
       paddingVertical: spacing.md,
       backgroundColor: colors.primarySoft,
     },
-    total: { alignItems: 'flex-end' },
     perforation: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -10,6 +10,7 @@ export default {
     message:
       'A sync changed its bins or details. Check them again before you confirm.',
     action: 'I have checked it',
+    reminder: 'Check the change above first',
   },
   blocker: {
     no_bins: 'Add at least one bin',

@@ -10,6 +10,7 @@ export default {
     message:
       'Synchronizacja zmieniła skrzynie lub dane. Sprawdź je ponownie przed potwierdzeniem.',
     action: 'Sprawdzone',
+    reminder: 'Najpierw sprawdź zmianę powyżej',
   },
   blocker: {
     no_bins: 'Dodaj co najmniej jedną skrzynię',

@@ -11,6 +11,7 @@ export default {
     message:
       'O sincronizare a schimbat lăzile sau detaliile. Verifică-le din nou înainte de confirmare.',
     action: 'Am verificat',
+    reminder: 'Verifică mai întâi modificarea de sus',
   },
   blocker: {
     no_bins: 'Adaugă cel puțin o ladă',
