@@ -28,9 +28,8 @@ export const insertStaffAccount = pool =>
     jobTitle: 'Intake supervisor',
   });
 
-/** Writes the whole seed into an empty, migrated database. */
-export const seedDatabase = async pool => {
-  await insertStaffAccount(pool);
+/** Writes the seed's bin types, farms and harvest history. */
+export const insertHarvest = async pool => {
   await insertBinTypes(pool);
   await insertFarms(pool, SEED_REFERENCE);
   for (const { occurredAt, scope, apply } of createSeedHistory(Date.now())) {
@@ -39,4 +38,10 @@ export const seedDatabase = async pool => {
       apply(farmState);
     });
   }
+};
+
+/** Writes the whole seed into an empty, migrated database. */
+export const seedDatabase = async pool => {
+  await insertStaffAccount(pool);
+  await insertHarvest(pool);
 };

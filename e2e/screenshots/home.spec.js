@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { SEED_BINS } from '../../dev/seed/bins.js';
 import {
   createSeedId,
   EMPTY_FARM,
@@ -25,4 +27,23 @@ test('with a rejected batch', async ({ phone, captureScreen }) => {
 test('on a new farm', async ({ phone, captureScreen }) => {
   await phone.signIn(EMPTY_FARM.harvester);
   await captureScreen('home-empty', 'No lorry is being loaded');
+});
+
+test('during a long first download', async ({
+  phone,
+  fakeApi,
+  captureScreen,
+}) => {
+  const { binTypeId } = SEED_BINS[0];
+  for (let requestCount = 0; requestCount < 5; requestCount += 1) {
+    await fakeApi.pushOperations(
+      EMPTY_FARM.grower,
+      Array.from({ length: 500 }, () =>
+        operations.registerBin(randomUUID(), { binTypeId }),
+      ),
+    );
+  }
+  await fakeApi.setDelay(4000);
+  await phone.submitCredentials(EMPTY_FARM.grower);
+  await captureScreen('home-downloading', 'Downloading your farm');
 });

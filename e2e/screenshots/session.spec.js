@@ -45,6 +45,15 @@ test('storage error', async ({ phone, captureScreen }) => {
   await captureScreen('storage-reset', 'Erase and start again');
 });
 
+test('crash', async ({ phone, page, captureScreen }) => {
+  await phone.signIn(EMPTY_FARM.grower);
+  await page.evaluate(
+    () => delete window.standIns.nfcReader.subscribeToAvailability,
+  );
+  await phone.tapButton('Bins');
+  await captureScreen('crash', 'Restart Cassis');
+});
+
 for (const [code, languageName, continueText, reviewText] of [
   ['ro', 'Română', 'Continuă încărcarea', 'Verifică'],
   ['pl', 'Polski', 'Kontynuuj załadunek', 'Sprawdź'],
