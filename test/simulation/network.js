@@ -8,6 +8,8 @@ import { checkResponse, getResponseRecords } from './oracle/responseChecks';
 import { applyChanges } from './oracle/serverModel';
 
 const MAX_HOP_COUNT = 1000;
+// A body that ends early is an invalid response.
+const KILLED_SERVER_KINDS = ['network', 'invalidResponse'];
 
 /**
  * Passes a request to the server, and checks the response against the model.
@@ -22,7 +24,7 @@ export const deliverRequest = async (
   try {
     request.body = await sendRequest(...request.requestArguments);
   } catch (error) {
-    if (error.status !== 401 && error.kind !== 'network') {
+    if (error.status !== 401 && !KILLED_SERVER_KINDS.includes(error.kind)) {
       throw error;
     }
     request.error = error;

@@ -5,6 +5,7 @@ import {
 import { renewSession } from '../../../src/services/sessionService';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../support/testClock';
 import { advanceNetwork, deliverRequest, failRequests } from '../network';
+import { scanBin } from './binSteps';
 import { selectItem } from './selectItem';
 
 const FAILURES = [
@@ -63,8 +64,10 @@ export const refusePush = async (world, device) => {
   }
 };
 
-/** Kills the server process while it handles a push. */
+/** Scans a bin, then kills the server process while it handles the push. */
 export const killServer = async (world, device, step) => {
+  await scanBin(world, device, step);
+  device.connectivity.setConnected(true);
   const request = await startPush(device);
   if (request) {
     const farm = world.model.get(device.account.farmId);
