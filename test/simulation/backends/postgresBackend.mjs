@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:https';
 import { setTimeout } from 'node:timers/promises';
-import { gzipSync } from 'node:zlib';
 import {
   insertBinTypes,
   insertFarms,
@@ -15,26 +14,12 @@ import { requireAppModule } from '../requireAppModule.mjs';
 import { startServerProcess } from './serverProcess.mjs';
 
 const { createApi } = requireAppModule('../../src/api/client');
-const { createHttpClient } = requireAppModule('../../src/native/httpClient');
+const { createNodeHttpClient } = requireAppModule('../support/nodeHttpClient');
 
 const getMedian = values =>
   values.toSorted((first, second) => first - second)[
     Math.floor(values.length / 2)
   ];
-
-const createNodeHttpClient = (url, caCertificate) => {
-  const httpClient = createHttpClient(url);
-  Object.assign(httpClient.defaults, {
-    httpsAgent: new Agent({ ca: caCertificate, keepAlive: true }),
-    proxy: false,
-    // On a phone, React Native compresses the body.
-    transformRequest: [
-      ...httpClient.defaults.transformRequest,
-      body => body && gzipSync(body),
-    ],
-  });
-  return httpClient;
-};
 
 const createFarms = async pool => {
   const farms = [randomUUID(), randomUUID()].map(id => ({
@@ -86,7 +71,10 @@ export const startPostgresEnvironment = async () => {
   const pool = createPool({ databaseUrl: variables.DATABASE_URL });
   await insertBinTypes(pool);
   let server = await startServerProcess(variables);
-  const httpClient = createNodeHttpClient(server.url, caCertificate);
+  const httpClient = createNodeHttpClient(
+    server.url,
+    new Agent({ ca: caCertificate, keepAlive: true }),
+  );
   const api = createApi(httpClient);
   const pushDurationsMs = [];
 

@@ -25,6 +25,7 @@ export const startServerProcess = async variables => {
   });
   const exit = once(child, 'exit');
   return {
+    pid: child.pid,
     url: `https://${variables.HOST}:${await readPort(child)}`,
     kill: () => {
       child.kill('SIGKILL');
