@@ -112,6 +112,55 @@ test('a long manifest expands to show every bin', async ({
   await expect(office.content.getByText(bins.at(-1).code)).toBeVisible();
 });
 
+for (const [description, getSearchText] of [
+  ['number', bin => `b${Number(bin.code.slice(2))}`],
+  ['tag', bin => bin.tagB.toLowerCase().match(/../g).join(':')],
+]) {
+  test(`a manifest finds a bin by its ${description}`, async ({
+    office,
+    grower,
+  }) => {
+    const bins = await grower.registerBins(12);
+    await office.openBatch(await grower.submitBins(bins));
+
+    await office.filterManifest(getSearchText(bins.at(-1)));
+
+    await expect(office.content.getByRole('rowheader')).toHaveText([
+      bins.at(-1).code,
+    ]);
+  });
+}
+
+test('a manifest offers to search all bins when none matches', async ({
+  office,
+  grower,
+}) => {
+  await office.openBatch(await grower.submitBins(await grower.registerBins(1)));
+
+  await office.filterManifest('FFFF');
+
+  await expect(
+    office.content.getByRole('link', { name: 'Search all bins' }),
+  ).toHaveAttribute('href', /\/office\/bins\?q=FFFF$/);
+});
+
+test('finding a bin keeps the bins that are ticked', async ({
+  office,
+  grower,
+}) => {
+  const bins = await grower.registerBins(3);
+  await office.acceptBatch(await grower.submitBins(bins), {
+    shouldReturnBins: false,
+  });
+  await office.getField(`Return ${bins[0].code}`).check();
+
+  await office.filterManifest(bins[1].code);
+  await office.getField(`Return ${bins[1].code}`).check();
+  await office.saveForm('Return the ticked bins');
+
+  await expect(office.notice).toContainText('2 bins returned');
+});
+
 test('a 60-bin manifest with the longest details prints on one A4 page', async ({
   office,
   grower,

@@ -92,6 +92,14 @@ export class OfficePage {
       .click();
   }
 
+  async filterManifest(searchText) {
+    const searchBox = this.getField('Find a bin or tag');
+    await searchBox.waitFor();
+    await this.page.waitForLoadState();
+    await searchBox.fill(searchText);
+    await searchBox.press('Enter');
+  }
+
   async acceptBatch(dispatchNumber, { shouldReturnBins = true } = {}) {
     await this.openBatch(dispatchNumber);
     await this.getField('Return the emptied bins to this farm').setChecked(

@@ -39,13 +39,23 @@ $$;
 CREATE TRIGGER accounts_before_update BEFORE UPDATE ON accounts
   FOR EACH ROW EXECUTE FUNCTION enforce_account_invariants();
 
+CREATE FUNCTION revoke_farm_tokens() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE accounts SET credential_version = credential_version + 1 WHERE farm_id = NEW.id;
+  RETURN NULL;
+END;
+$$;
+CREATE TRIGGER farms_after_deactivation AFTER UPDATE OF active ON farms
+  FOR EACH ROW WHEN (OLD.active AND NOT NEW.active) EXECUTE FUNCTION revoke_farm_tokens();
+
 CREATE TABLE bin_types (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  name text NOT NULL UNIQUE,
+  name text NOT NULL,
   capacity_kg double precision NOT NULL CHECK (capacity_kg > 0),
   active boolean NOT NULL DEFAULT true,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
+CREATE UNIQUE INDEX bin_types_name_key ON bin_types (lower(name));
 
 -- Devices choose batch, bin and operation IDs, so those are unique per farm
 -- only. A global key would reveal that another farm uses an ID.
@@ -131,7 +141,7 @@ CREATE TABLE bin_tags (
   FOREIGN KEY (farm_id, bin_id) REFERENCES bins
 );
 
--- One row for each successful submit. Only the decision columns ever change.
+-- One row for each successful submit. Only omitted_bin_ids and the decision columns ever change.
 CREATE TABLE submissions (
   id integer GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   farm_id uuid NOT NULL,
@@ -149,6 +159,8 @@ CREATE TABLE submissions (
   received_at timestamptz(3) NOT NULL,
   bin_count integer NOT NULL,
   estimated_weight_kg double precision NOT NULL,
+  -- Bins scanned for the batch but not in this submission. A late scan adds to it.
+  omitted_bin_ids uuid[] NOT NULL DEFAULT '{}',
   status text NOT NULL DEFAULT 'submitted' CHECK (status IN ('submitted', 'accepted', 'rejected')),
   decided_at timestamptz(3),
   decided_by_name text,
@@ -218,4 +230,4 @@ CREATE TABLE rate_limits (
 DROP TABLE rate_limits, operation_results, submission_bins, submissions, bin_tags, bins, batches,
   bin_types, accounts, farms;
 DROP SEQUENCE bin_number_seq;
-DROP FUNCTION enforce_account_invariants;
+DROP FUNCTION revoke_farm_tokens, enforce_account_invariants;

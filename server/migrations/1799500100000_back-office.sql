@@ -66,9 +66,12 @@ CREATE INDEX operation_results_open_tag_conflict_idx ON operation_results (recei
   WHERE reason = 'duplicate_tag' AND resolved_at IS NULL;
 CREATE INDEX bins_dispatched_idx ON bins (farm_id, batch_id) WHERE status = 'dispatched';
 
--- The SQL counterpart of toSearchKey in src/backOffice/queries/searchText.js.
+-- Upper case, without accents (U+0300 to U+036F), apostrophes, dashes, spaces, colons and full stops.
+-- Letters with a stroke have no decomposition, so they are translated.
 CREATE FUNCTION to_search_key(value text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
-  SELECT translate(upper(value), ' :-', '')
+  SELECT regexp_replace(
+    upper(translate(normalize(value, NFKD), 'ŁłØøĐđ', 'LlOoDd')),
+    '[\u0300-\u036F''`\u2018\u2019\u02BC\u2010-\u2015\u2212\s:.-]', '', 'g')
 $$;
 
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
@@ -77,11 +80,16 @@ CREATE INDEX submissions_search_idx ON submissions USING gin (
   to_search_key(vehicle_reg) gin_trgm_ops
 ) WITH (fastupdate = off);
 CREATE INDEX submissions_dispatch_key_idx ON submissions (to_search_key(fruit_dispatch_number));
+CREATE INDEX operation_results_search_idx ON operation_results USING gin (
+  to_search_key(payload ->> 'fruitDispatchNumber') gin_trgm_ops,
+  to_search_key(payload ->> 'vehicleReg') gin_trgm_ops
+) WITH (fastupdate = off) WHERE action = 'submitBatch' AND status <> 'ok';
 
 -- Down Migration
 
 DROP INDEX submissions_dispatch_key_idx, submissions_search_idx, bins_dispatched_idx,
-  operation_results_open_tag_conflict_idx, operation_results_open_submit_idx;
+  operation_results_open_tag_conflict_idx, operation_results_open_submit_idx,
+  operation_results_search_idx;
 DROP TRIGGER operation_results_before_insert ON operation_results;
 DROP TABLE audit_entries, staff_sessions, staff_accounts;
 DROP FUNCTION to_search_key, supersede_open_refusals, increment_credential_version;

@@ -3,6 +3,9 @@ import { z } from 'zod';
 
 const SECRET_MIN_LENGTH = 32;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
+// Node and PostgreSQL give abbreviations and offsets, such as CET, different meanings.
+const TIME_ZONE_PATTERN =
+  /^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Etc|Europe|Indian|Pacific)\/)/;
 
 function isTimeZone(timeZone) {
   try {
@@ -57,7 +60,10 @@ const serverSettings = databaseSettings.extend({
   TOKEN_LIFETIME_DAYS: defineInteger(1, 365).default(30),
   PROCESSOR_TIME_ZONE: z
     .string()
-    .refine(isTimeZone, 'must be an IANA time zone')
+    .refine(
+      timeZone => TIME_ZONE_PATTERN.test(timeZone) && isTimeZone(timeZone),
+      'must be UTC or an Area/City time zone, such as Europe/London',
+    )
     .default('Europe/London'),
   TRUSTED_PROXY_COUNT: defineInteger(0, 10).default(0),
   LOG_LEVEL: z

@@ -21,3 +21,5 @@ await runCommand(async () => {
   logger.info({ signal: await shutdownSignal }, 'server stopping');
   await server.stop();
 });
+// A socket to a silent database never closes, and would keep the process alive.
+process.exit();

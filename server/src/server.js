@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:https';
 import { createApp } from './app.js';
+import { withDeadline } from './database/deadline.js';
 import { assertDatabaseReady } from './database/migrations.js';
 import { createPool } from './database/pool.js';
 
@@ -9,6 +10,7 @@ const CLIENT_TIMEOUT_MS = 20_000;
 // A TLS handshake costs several round trips on a rural link.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
+const POOL_CLOSE_TIMEOUT_MS = 3000;
 
 function createHttpsServer(tls, app) {
   const options = {
@@ -41,13 +43,22 @@ async function drainConnections(server) {
   clearTimeout(deadlineTimer);
 }
 
+function closePool(pool, logger) {
+  return withDeadline(pool.end(), POOL_CLOSE_TIMEOUT_MS).catch(err =>
+    logger.warn({ err }, 'database pool did not close'),
+  );
+}
+
 /**
  * Checks the database and listens for HTTPS.
  * @returns {Promise<{port: number, stop: () => Promise<void>}>} `stop` lets
  *   requests in progress finish, then closes the database pool.
  */
 export async function startServer(config, logger) {
-  const pool = createPool(config, logger);
+  const pool = createPool(
+    { ...config, queryTimeoutMs: CLIENT_TIMEOUT_MS },
+    logger,
+  );
   try {
     await assertDatabaseReady(pool);
     const server = createHttpsServer(
@@ -57,11 +68,11 @@ export async function startServer(config, logger) {
     await once(server.listen(config.port, config.host), 'listening');
     const stop = async () => {
       await drainConnections(server);
-      await pool.end();
+      await closePool(pool, logger);
     };
     return { port: server.address().port, stop };
   } catch (error) {
-    await pool.end();
+    await closePool(pool, logger);
     throw error;
   }
 }

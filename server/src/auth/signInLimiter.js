@@ -14,10 +14,14 @@ const LIMITS = [
 ];
 
 // Hashed to fit the key column, and because passwords get typed as usernames.
+function hashKeyValue(value) {
+  return createHash('sha256').update(String(value)).digest('base64url');
+}
+
 function getCounterKey(attempt, keyFields) {
-  return createHash('sha256')
-    .update(JSON.stringify(attempt, keyFields))
-    .digest('base64url');
+  return keyFields
+    .map(name => `${name}=${hashKeyValue(attempt[name])}`)
+    .join(':');
 }
 
 async function consumePoint({ store, key }) {
@@ -83,4 +87,11 @@ export function createSignInLimiter(pool, keyPrefix) {
   }
 
   return { limitAttempt };
+}
+
+/** Deletes the failure counts of a normalized username, from every address. */
+export async function clearSignInFailures(client, keyPrefix, username) {
+  await client.query('DELETE FROM rate_limits WHERE starts_with(key, $1)', [
+    `${keyPrefix}:${getCounterKey({ username }, ['username'])}`,
+  ]);
 }

@@ -26,13 +26,23 @@ import { createSubmissionRouter } from './submissions/submissionRouter.js';
 import { createTagConflictRouter } from './tagConflicts/tagConflictRouter.js';
 import { createTraceRouter } from './trace/traceRouter.js';
 
+// Express matches paths in any case, but the session cookie's path is case-sensitive.
+function redirectToLowerCaseMount(request, response, next) {
+  if (request.baseUrl === '/office') {
+    next();
+    return;
+  }
+  response.redirect(308, `/office${request.url}`);
+}
+
 /** Creates the router mounted at `/office`. */
 export function createBackOfficeRouter({ pool, config, logger }) {
   const timeZone = config.processorTimeZone;
   const sessionService = createSessionService(pool);
   const router = Router();
 
-  router.use(setSecurityHeaders, createViewMiddleware(timeZone));
+  router.use(setSecurityHeaders, redirectToLowerCaseMount);
+  router.use(createViewMiddleware(timeZone));
   router.use('/assets', createAssetRouter(), handleNotFound);
   router.use(disableCaching, urlencoded(), rejectMalformedInput);
   router.use(createSessionMiddleware({ pool, config, logger, sessionService }));

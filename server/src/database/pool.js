@@ -5,14 +5,19 @@ const CONNECTION_TIMEOUT_MS = 15_000;
 
 /**
  * Creates a connection pool that replaces lost connections on demand.
- * @param {{databaseUrl: string, databasePoolSize?: number}} config
+ * @param {{databaseUrl: string, databasePoolSize?: number, queryTimeoutMs?: number}} config
  * @param {import('pino').Logger} [logger]
  */
-export function createPool({ databaseUrl, databasePoolSize }, logger) {
+export function createPool(
+  { databaseUrl, databasePoolSize, queryTimeoutMs },
+  logger,
+) {
   const pool = new pg.Pool({
     ...getConnectionOptions(databaseUrl),
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Enforced by the client, so it also applies when the database sends nothing.
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
   });
   // An error event without a listener ends the process. The pool emits those of

@@ -1,7 +1,11 @@
 import { saveBatches } from './batchRepository.js';
 import { saveBins } from './binRepository.js';
 import { saveResults } from './resultRepository.js';
-import { saveDecisions, saveSubmissions } from './submissionRepository.js';
+import {
+  saveDecisions,
+  saveOmittedBins,
+  saveSubmissions,
+} from './submissionRepository.js';
 import { deleteTags, insertTags } from './tagRepository.js';
 
 /** Writes what the rules changed, with a bounded number of statements. */
@@ -14,6 +18,7 @@ export async function saveFarmStates(client, states) {
   await deleteTags(client, getChanges('releasedTags'));
   await insertTags(client, getChanges('claimedTags'));
   await saveSubmissions(client, getChanges('submissions'));
+  await saveOmittedBins(client, getChanges('batches'));
   await saveDecisions(client, getChanges('decisions'));
   await saveResults(client, getChanges('operations'));
 }

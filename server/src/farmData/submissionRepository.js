@@ -44,3 +44,22 @@ export async function saveDecisions(client, decisions) {
     [JSON.stringify(decisions)],
   );
 }
+
+/**
+ * Adds each batch's omitted bins to its latest submission, which keeps them
+ * after a reopen or another submit has changed the batch's own list.
+ */
+export async function saveOmittedBins(client, batches) {
+  const omissions = batches.filter(batch => batch.omittedBinIds.length > 0);
+  if (omissions.length === 0) {
+    return;
+  }
+  await client.query(
+    `UPDATE submissions
+     SET omitted_bin_ids = ARRAY(SELECT DISTINCT unnest(omitted_bin_ids || "omittedBinIds"))
+     FROM json_to_recordset($1) AS batch(
+       "farmId" uuid, id uuid, "submissionCount" integer, "omittedBinIds" uuid[])
+     WHERE (farm_id, batch_id, submission_number) = ("farmId", batch.id, "submissionCount")`,
+    [JSON.stringify(omissions)],
+  );
+}

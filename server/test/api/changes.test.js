@@ -66,17 +66,20 @@ test('accepts a cursor whose colons are not percent-encoded', async () => {
   await grower.get('/sync/changes?since=2026-07-14T10:00:00.000Z').expect(200);
 });
 
-test('compresses a page and makes it uncacheable', async () => {
+test('compresses a page', async () => {
   const farm = await createTestFarm(server);
   await farm.registerBins(10);
 
-  const { headers } = await farm.grower
+  await farm.grower
     .get('/sync/changes')
-    .set('Accept-Encoding', 'gzip');
+    .set('Accept-Encoding', 'gzip')
+    .expect('Content-Encoding', 'gzip');
+});
 
-  assertFields(headers, {
-    'content-encoding': 'gzip',
-    'cache-control': 'no-store',
-    etag: undefined,
-  });
+test('makes a page uncacheable', async () => {
+  const { grower } = await createTestFarm(server);
+
+  const { headers } = await grower.get('/sync/changes');
+
+  assertFields(headers, { 'cache-control': 'no-store', etag: undefined });
 });

@@ -72,19 +72,29 @@ test('refuses an account on a deactivated farm', async () => {
   assertRefused(page, 422, 'Choose a farm that is active.');
 });
 
-test('edits the name and role, but never the username or farm', async () => {
+test('edits the name and role', async () => {
+  const { office, farm } = await setUpFarm(server);
+  const fields = { displayName: 'Marek Nowak', role: 'logistics' };
+
+  await office.editRecord(`/accounts/${farm.harvester.user.id}`, fields);
+
+  const { body } = await postLogin(server, farm.harvester);
+  assert.deepEqual(body.user, { ...farm.harvester.user, ...fields });
+});
+
+test('ignores a posted username and farm', async () => {
   const { office, farm } = await setUpFarm(server);
   const otherFarm = await createTestFarm(server);
-  const editableFields = { displayName: 'Marek Nowak', role: 'logistics' };
+  const { user } = farm.harvester;
 
-  await office.submit(`/accounts/${farm.harvester.user.id}`, {
-    ...editableFields,
+  await office.editRecord(`/accounts/${user.id}`, {
+    ...user,
     username: 'renamed',
     farmId: otherFarm.id,
   });
 
   const { body } = await postLogin(server, farm.harvester);
-  assert.deepEqual(body.user, { ...farm.harvester.user, ...editableFields });
+  assert.deepEqual(body.user, user);
 });
 
 for (const action of ['deactivate', 'reset-password']) {

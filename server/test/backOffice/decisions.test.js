@@ -105,7 +105,7 @@ test('later changes to a bin and its type leave the manifest unchanged', async (
     oldTagId: bins[0].tagA,
     newTagId: operations.createTagId(),
   });
-  await office.submit(`/bin-types/${farm.binType.id}`, {
+  await office.editRecord(`/bin-types/${farm.binType.id}`, {
     name: 'Renamed',
     capacityKg: '999',
   });

@@ -50,7 +50,7 @@ test('refuses a grower code that is taken', async () => {
 test('sends a renamed farm to its devices', async () => {
   const { office, farm } = await setUpFarm(server);
 
-  await office.submit(`/farms/${farm.id}`, {
+  await office.editRecord(`/farms/${farm.id}`, {
     name: 'Whitlow Bank',
     growerCode: farm.growerCode,
   });
@@ -76,6 +76,26 @@ test('lets a reactivated farm sign in', async () => {
   await postLogin(server, farm.grower).expect(200);
 });
 
+test('does not revive the tokens of a reactivated farm', async () => {
+  const { office, farm } = await setUpFarm(server);
+  await office.submit(`/farms/${farm.id}/deactivate`);
+
+  await office.submit(`/farms/${farm.id}/reactivate`);
+
+  await farm.grower.get('/sync/reference').expect(401);
+});
+
+test('refuses a bin type name that is taken, in any case', async () => {
+  const { office, farm } = await setUpFarm(server);
+
+  const page = await office.submit('/bin-types/new', {
+    name: farm.binType.name.toUpperCase(),
+    capacityKg: '300',
+  });
+
+  assertRefused(page, 422, 'Another bin type has this name.');
+});
+
 test('sends a new bin type to devices', async () => {
   const { office, farm } = await setUpFarm(server);
 
@@ -87,7 +107,7 @@ test('sends a new bin type to devices', async () => {
 test('sends an edited bin type to devices', async () => {
   const { office, farm } = await setUpFarm(server);
 
-  await office.submit(`/bin-types/${farm.binType.id}`, {
+  await office.editRecord(`/bin-types/${farm.binType.id}`, {
     name: 'Large',
     capacityKg: '400',
   });

@@ -99,7 +99,7 @@ test('markup in a name is shown as text', async () => {
 test('the audit trail shows who changed what and when', async () => {
   const { office, farm } = await setUpFarm(server);
 
-  await office.submit(`/farms/${farm.id}`, {
+  await office.editRecord(`/farms/${farm.id}`, {
     name: 'Hollin Green',
     growerCode: farm.growerCode,
   });

@@ -8,7 +8,8 @@ function toPage(response) {
   const mainHtml = /<main[\s\S]*<\/main>/.exec(html)?.[0] ?? '';
   const text = mainHtml.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
   const title = /<h1>(.*)<\/h1>/.exec(html)?.[1];
-  return { status, headers, html, text, title };
+  const url = new URL(response.request.url);
+  return { status, headers, html, text, title, url };
 }
 
 /** Returns a name that no other test uses and that is a valid username. */
@@ -21,6 +22,12 @@ export function findLink(page, rel) {
   return new RegExp(`rel="${rel}" href="([^"]*)"`)
     .exec(page.html)?.[1]
     .replaceAll('&amp;', '&');
+}
+
+/** Returns the hidden `original.*` fields in `html`, as a browser would post them. */
+export function readOriginalValues(html) {
+  const matches = html.matchAll(/name="(original\.\w+)" value="([^"]*)"/g);
+  return Object.fromEntries(Array.from(matches, match => match.slice(1)));
 }
 
 /** Creates a client with its own cookies. Paths are relative to `/office`; redirects are followed. */
@@ -41,7 +48,9 @@ export function createOfficeClient(server) {
 
   const submit = async (path, fields) =>
     post(path, { ...(await getFormTokens()), ...fields });
-  return { open, post, submit, getFormTokens };
+  const editRecord = async (path, fields) =>
+    submit(path, { ...readOriginalValues((await open(path)).html), ...fields });
+  return { open, post, submit, editRecord, getFormTokens };
 }
 
 /** Creates a staff account with a unique username. */

@@ -21,6 +21,7 @@ async function setUpRefusal(fields) {
     farm,
     batchId,
     bin: bins[0],
+    dispatchNumber: submit.payload.fruitDispatchNumber,
     path: `/intake/refusals/${farm.id}/${submit.id}`,
   };
 }
@@ -32,7 +33,7 @@ test('lists a refused submit with its cause and remedy', async () => {
 
   assert.match(
     page.text,
-    new RegExp(`${farm.name}.*were on another load.*Return any of those bins`),
+    new RegExp(`${farm.name}.*were not available.*Follow the advice`),
   );
 });
 
@@ -55,6 +56,23 @@ test('finds a refused submit by its vehicle', async () => {
   const { office, farm } = await setUpRefusal({ vehicleReg: 'ao73 nwc' });
 
   assertShows(await office.open('/intake', { q: 'AO73NWC' }), farm.name);
+});
+
+for (const pagePath of ['/intake', '/trace']) {
+  test(`${pagePath} links to a dismissed submit by its dispatch number`, async () => {
+    const { office, dispatchNumber, path } = await setUpRefusal();
+    await office.submit(`${path}/dismiss`);
+
+    const page = await office.open(pagePath, { q: dispatchNumber });
+
+    assert.match(page.html, new RegExp(`href="/office${path}"`));
+  });
+}
+
+test('shows a submit whose bin IDs are not valid', async () => {
+  const { office, path } = await setUpRefusal({ binIds: ['B-1', 7, null] });
+
+  assertShows(await office.open(path), 'missing or not valid');
 });
 
 test('shows a submit whose fields have the wrong types', async () => {

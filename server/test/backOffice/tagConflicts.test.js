@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import * as operations from '../support/operations.js';
 import { createTestFarm } from '../support/testFarm.js';
 import { useTestServer } from '../support/testServer.js';
-import { assertRefused } from './pageAssertions.js';
+import { readOriginalValues } from './officeClient.js';
+import { assertRefused, assertShows } from './pageAssertions.js';
 import {
   getBinIdentity,
   pullBinStatuses,
@@ -13,6 +14,14 @@ import {
 } from './scenarios.js';
 
 const server = useTestServer();
+
+// Opens a conflict's page and returns a function that submits its form.
+async function openConflict(office, farm, conflictId) {
+  const path = `/tag-conflicts/${farm.id}/${conflictId}`;
+  const originalValues = readOriginalValues((await office.open(path)).html);
+  return (action, binId) =>
+    office.submit(`${path}/${action}`, { ...originalValues, binId });
+}
 
 // `farm` scans tag A of `binCount` bins that `holdingFarm` has registered.
 async function setUpConflict(binCount = 1) {
@@ -24,14 +33,13 @@ async function setUpConflict(binCount = 1) {
     tagB: secondBin?.tagA ?? operations.createTagId(),
   });
   await farm.harvester.push([registration]);
-  const path = `/tag-conflicts/${farm.id}/${registration.id}`;
+  const submitAction = await openConflict(office, farm, registration.id);
   return {
     office,
     farm,
     holdingFarm,
     bin,
-    resolveConflict: (action, binId = bin.id) =>
-      office.submit(`${path}/${action}`, { binId }),
+    resolveConflict: (action, binId = bin.id) => submitAction(action, binId),
     retryRegistration: async () =>
       (await farm.harvester.push([{ ...registration, id: randomUUID() }]))[0],
     countListedConflicts: async () =>
@@ -143,10 +151,53 @@ test('refuses to move a bin to the farm that already has it', async () => {
   const [{ id }] = await farm.harvester.push([
     farm.createRegistration({ tagB: bin.tagB }),
   ]);
+  const submitAction = await openConflict(office, farm, id);
 
-  const page = await office.submit(`/tag-conflicts/${farm.id}/${id}/move`, {
-    binId: bin.id,
-  });
+  const page = await submitAction('move', bin.id);
 
   assertRefused(page, 409, 'already belongs to this farm');
+});
+
+test('says how to keep the scan of a moved bin', async () => {
+  const { bin, resolveConflict } = await setUpConflict();
+
+  const page = await resolveConflict('move');
+
+  assert.match(
+    page.text,
+    new RegExp(`Use ${bin.code} instead.*scan the bin into its batch again`),
+  );
+});
+
+test('refuses to move a bin to a deactivated farm', async () => {
+  const { office, farm, resolveConflict } = await setUpConflict();
+  await office.submit(`/farms/${farm.id}/deactivate`);
+
+  assertRefused(await resolveConflict('move'), 422, 'is deactivated');
+});
+
+for (const action of ['move', 'retire']) {
+  test(`refuses to ${action} a bin that was submitted after the page was opened`, async () => {
+    const { holdingFarm, bin, resolveConflict } = await setUpConflict();
+    await holdingFarm.submitBins([bin]);
+
+    assertRefused(
+      await resolveConflict(action),
+      409,
+      `${bin.code} has changed`,
+    );
+  });
+}
+
+test("stays open while the scanning farm's own bin holds the other tag", async () => {
+  const { office, farm } = await setUpFarm(server);
+  const [bin, secondBin] = await farm.registerBins(2);
+  const [{ id }] = await farm.harvester.push([
+    farm.createRegistration({ tagA: bin.tagA, tagB: secondBin.tagA }),
+  ]);
+  const submitAction = await openConflict(office, farm, id);
+
+  const page = await submitAction('retire', bin.id);
+
+  assertShows(page, 'Tag conflict Open');
 });

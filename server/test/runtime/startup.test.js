@@ -32,7 +32,6 @@ for (const [name, value, expectedMessage] of [
   ['TOKEN_SECRET', 'short', 'must have at least 32 characters'],
   ['DATABASE_URL', 'cassis', 'must start with postgres://'],
   ['PORT', 'https', 'must be an integer from 0 to 65535'],
-  ['PROCESSOR_TIME_ZONE', 'Ledbury', 'must be an IANA time zone'],
   ['TLS_KEY_FILE', 'missing.pem', 'cannot be read'],
   ['TLS_CERT_FILE', import.meta.filename, 'must name a PEM file'],
 ]) {
@@ -41,6 +40,23 @@ for (const [name, value, expectedMessage] of [
       () => loadConfigWith({ [name]: value }),
       new RegExp(`${name} ${expectedMessage}`),
     );
+  });
+}
+
+for (const timeZone of ['CET', 'BST', '+01:00', 'Europe/Ledbury']) {
+  test(`refuses the time zone ${timeZone}`, () => {
+    assert.throws(
+      () => loadConfigWith({ PROCESSOR_TIME_ZONE: timeZone }),
+      /PROCESSOR_TIME_ZONE must be UTC or an Area\/City/,
+    );
+  });
+}
+
+for (const timeZone of ['UTC', 'America/Argentina/Salta']) {
+  test(`accepts the time zone ${timeZone}`, () => {
+    assertFields(loadConfigWith({ PROCESSOR_TIME_ZONE: timeZone }), {
+      processorTimeZone: timeZone,
+    });
   });
 }
 

@@ -4,13 +4,16 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
-const ENTRY_POINT = fileURLToPath(
-  new URL('../../src/index.js', import.meta.url),
-);
+const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-/** Runs the server's entry point as a child process that ends with the test. */
-export function spawnServer(testContext, variables) {
-  const child = spawn(process.execPath, [ENTRY_POINT], {
+/** Runs the server as a child process that ends with the test. */
+export function spawnServer(
+  testContext,
+  variables,
+  [command, ...args] = [process.execPath, 'src/index.js'],
+) {
+  const child = spawn(command, args, {
+    cwd: SERVER_DIRECTORY,
     env: { ...process.env, LOG_LEVEL: 'info', ...variables },
   });
   testContext.after(() => child.kill('SIGKILL'));

@@ -57,5 +57,5 @@ export function addAccount(context, form) {
 
 /** Gives a farm account a generated password, which ends its sessions. */
 export function resetAccountPassword(context, id) {
-  return resetPassword(context, ACCOUNT_RECORD_TYPE, id);
+  return resetPassword(context, ACCOUNT_RECORD_TYPE, id, 'farm');
 }

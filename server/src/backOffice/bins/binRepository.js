@@ -7,7 +7,9 @@ const BINS = `
     bins.created_at, bins.received_at,
     CASE WHEN bins.deleted THEN 'retired' ELSE bins.status END AS status,
     farms.name AS farm_name, grower_code, bin_types.name AS bin_type_name,
+    bins.batch_id,
     (SELECT local_number FROM batches WHERE farm_id = bins.farm_id AND id = bins.batch_id),
+    (SELECT status FROM batches WHERE farm_id = bins.farm_id AND id = bins.batch_id) AS batch_status,
     (SELECT id FROM submissions
      WHERE bins.status = 'dispatched' AND farm_id = bins.farm_id AND batch_id = bins.batch_id
      ORDER BY submission_number DESC LIMIT 1) AS submission_id

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { listFarmOptions } from '../farms/farmRepository.js';
-import { createFormHandler } from '../http/forms.js';
+import { addActionRoute, createFormHandler } from '../http/forms.js';
 import { farmListQuerySchema, parseParameters } from '../http/validation.js';
 import { renderPage } from '../http/views.js';
 import { getBin, getBinPage, replaceBinTag } from './binService.js';
@@ -27,8 +27,7 @@ export function createBinRouter(pool) {
     (context, { params, body }) => replaceBinTag(context, params.code, body),
   );
 
-  return Router()
-    .get('/', showList)
-    .get('/:code', showBin)
-    .post('/:code/replace-tag', handleReplaceTag);
+  const router = Router().get('/', showList).get('/:code', showBin);
+  addActionRoute(router, '/:code/replace-tag', handleReplaceTag);
+  return router;
 }

@@ -9,11 +9,8 @@ import {
   requireFound,
 } from '../http/errors.js';
 import { parseForm } from '../http/validation.js';
-import {
-  parseBinCode,
-  toPrefixPattern,
-  toSearchKey,
-} from '../queries/searchText.js';
+import { normalizeCode } from '../public/scripts/codeText.js';
+import { parseBinCode, toPrefixPattern } from '../queries/searchText.js';
 import {
   findBinsByTagIds,
   listBinRecords,
@@ -27,7 +24,7 @@ const replacementSchema = z
     oldTagId: z.string('Choose the tag to replace.'),
     newTagId: z
       .string('Enter the new tag ID.')
-      .overwrite(toSearchKey)
+      .overwrite(normalizeCode)
       .regex(
         new RegExp(apiSchemas.TagId.pattern),
         'The new tag ID needs 4 to 10 pairs of digits or letters A–F.',
@@ -42,7 +39,7 @@ const replacementSchema = z
 export async function getBinPage(pool, query) {
   const { q, farmId } = query;
   const code = parseBinCode(q);
-  const tagPattern = toPrefixPattern(toSearchKey(q));
+  const tagPattern = toPrefixPattern(normalizeCode(q));
   if (farmId || !q) {
     return listBinsByCode(pool, { farmId, code, tagPattern }, query);
   }

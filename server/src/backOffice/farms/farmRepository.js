@@ -1,20 +1,17 @@
 import { queryRecords } from '../../database/recordMapping.js';
 import { queryPage } from '../queries/pagination.js';
-import { toContainsPattern, toSearchKey } from '../queries/searchText.js';
+import { querySearchKey, toContainsPattern } from '../queries/searchText.js';
 
-const SEARCH_CONDITION = 'name ILIKE $1 OR to_search_key(grower_code) LIKE $2';
-
-function getSearchValues(searchText) {
-  return [searchText, toSearchKey(searchText)].map(toContainsPattern);
-}
+const SEARCH_CONDITION =
+  'to_search_key(name) LIKE $1 OR to_search_key(grower_code) LIKE $1';
 
 /** Reads a page of farms by name. `query.q` matches a name or grower code. */
-export function listFarms(client, query) {
+export async function listFarms(client, query) {
   const sql = `
     SELECT id, name, lower(name) AS sort_name, grower_code, active,
       (SELECT count(*)::integer FROM accounts WHERE farm_id = farms.id) AS account_count
     FROM farms WHERE $1::text IS NULL OR ${SEARCH_CONDITION}`;
-  const values = getSearchValues(query.q);
+  const values = [toContainsPattern(await querySearchKey(client, query.q))];
   return queryPage(
     client,
     { sql, values, sortColumns: ['sort_name', 'id'] },
@@ -22,11 +19,11 @@ export function listFarms(client, query) {
   );
 }
 
-/** Returns the IDs of the farms whose name or grower code contains `searchText`. */
-export async function findMatchingFarmIds(client, searchText) {
+/** Returns the IDs of the farms whose name or grower code contains `searchKey`. */
+export async function findMatchingFarmIds(client, searchKey) {
   const { rows } = await client.query(
     `SELECT id FROM farms WHERE ${SEARCH_CONDITION}`,
-    getSearchValues(searchText),
+    [toContainsPattern(searchKey)],
   );
   return rows.map(row => row.id);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createFieldError } from '../http/errors.js';
 import { defineRequiredText } from '../http/validation.js';
-import { findRecord } from '../records/recordRepository.js';
+import { findRecordById } from '../records/recordRepository.js';
 
 export const farmIdSchema = z.guid('Choose a farm.').toLowerCase();
 
@@ -21,11 +21,15 @@ export const FARM_RECORD_TYPE = {
   },
 };
 
-/** Returns the farm chosen in a form's `farmId` field, or refuses the form. */
-export async function requireActiveFarm(client, farmId) {
-  const farm = await findRecord(client, 'farms', farmId);
+/** Returns an active farm, or refuses the form with `message` on its `farmId` field. */
+export async function requireActiveFarm(
+  client,
+  farmId,
+  message = 'Choose a farm that is active.',
+) {
+  const farm = await findRecordById(client, 'farms', farmId);
   if (!farm?.active) {
-    throw createFieldError({ farmId: 'Choose a farm that is active.' });
+    throw createFieldError({ farmId: message });
   }
   return farm;
 }

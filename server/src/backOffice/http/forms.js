@@ -1,3 +1,4 @@
+import { posix } from 'node:path';
 import { z } from 'zod';
 import { findAuditEntryByFormId } from '../audit/auditRepository.js';
 import { callSession } from '../session/sessionMiddleware.js';
@@ -33,12 +34,12 @@ async function sendOutcome(request, response, { path, notice, credentials }) {
   response.redirect(303, path);
 }
 
-/** Prepares a response to show a form again with its `values`. Rethrows other errors. */
-export function applyFormError(response, error, values) {
+/** Prepares a response to show a form again with its values. Rethrows other errors. */
+export function applyFormError(response, error, submittedValues) {
   if (!(error instanceof FormError)) {
     throw error;
   }
-  const { status, message, fieldErrors } = error;
+  const { status, message, fieldErrors, values = submittedValues } = error;
   response.status(status);
   Object.assign(response.locals, { values, fieldErrors, alert: message });
 }
@@ -69,4 +70,15 @@ export function createFormHandler(pool, showForm, applyChange) {
     }
     return sendOutcome(request, response, outcome);
   };
+}
+
+/**
+ * Adds the POST route of an action whose `path` is its page's plus one segment.
+ * A GET, which follows a refused form or a sign-in, redirects to that page.
+ */
+export function addActionRoute(router, path, handler) {
+  router.post(path, handler);
+  router.get(path, (request, response) =>
+    response.redirect(303, posix.dirname(request.baseUrl + request.path)),
+  );
 }

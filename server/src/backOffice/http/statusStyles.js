@@ -5,6 +5,7 @@ export const STATUS_STYLES = {
   rejected: { label: 'Rejected', icon: 'closeCircle', tone: 'danger' },
   refused: { label: 'Refused', icon: 'warning', tone: 'warning' },
   registered: { label: 'Registered', icon: 'pricetag', tone: 'success' },
+  unregistered: { label: 'Not registered', icon: 'warning', tone: 'danger' },
   inBatch: { label: 'In batch', icon: 'layers', tone: 'warning' },
   dispatched: { label: 'Dispatched', icon: 'paperPlane', tone: 'info' },
   retired: { label: 'Retired', icon: 'archive', tone: 'neutral' },

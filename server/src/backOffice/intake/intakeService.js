@@ -1,11 +1,14 @@
 import { findMatchingFarmIds } from '../farms/farmRepository.js';
 import {
+  querySearchKey,
   toContainsPattern,
   toPrefixPattern,
-  toSearchKey,
 } from '../queries/searchText.js';
-import { countRefusedSubmits } from '../refusals/refusalRepository.js';
-import { getRefusalPage } from '../refusals/refusalService.js';
+import {
+  countRefusedSubmits,
+  listOpenRefusedSubmits,
+  searchRefusedSubmits,
+} from '../refusals/refusalRepository.js';
 import {
   countAwaitingReturn,
   listAwaitingReturn,
@@ -17,8 +20,7 @@ import {
 const TRIGRAM_LENGTH = 3;
 
 // A trigram index can find a shorter key only at the start of a value.
-function toKeyPattern(searchText) {
-  const key = toSearchKey(searchText);
+function toKeyPattern(key) {
   return key.length < TRIGRAM_LENGTH
     ? toPrefixPattern(key)
     : toContainsPattern(key);
@@ -29,7 +31,7 @@ function getTabPage(pool, timeZone, query) {
     case 'bins-out':
       return listAwaitingReturn(pool, query);
     case 'refused':
-      return getRefusalPage(pool, null, query);
+      return listOpenRefusedSubmits(pool, query);
     case 'all':
       return listQueue(pool, { timeZone }, query);
     default:
@@ -53,13 +55,14 @@ export async function getIntake(pool, timeZone, query) {
 
 /** Finds submissions and refused submits by dispatch number, farm or vehicle. */
 export async function searchIntake(pool, query) {
+  const searchKey = await querySearchKey(pool, query.q);
   const search = {
-    keyPattern: toKeyPattern(query.q),
-    farmIds: await findMatchingFarmIds(pool, query.q),
+    keyPattern: toKeyPattern(searchKey),
+    farmIds: await findMatchingFarmIds(pool, searchKey),
   };
   const [page, refusalPage] = await Promise.all([
     searchSubmissions(pool, search, query),
-    getRefusalPage(pool, search, {}),
+    searchRefusedSubmits(pool, search),
   ]);
   return { page, refusalPage };
 }

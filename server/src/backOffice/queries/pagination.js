@@ -1,7 +1,7 @@
 import { queryRecords } from '../../database/recordMapping.js';
 import { PageError } from '../http/errors.js';
 
-const PAGE_SIZE = 25;
+export const PAGE_SIZE = 25;
 const DATA_EXCEPTION_CLASS = '22';
 const INVALID_CURSOR_MESSAGE =
   'The link to this page of the list is not valid.';

@@ -1,8 +1,12 @@
-const BIN_CODE_MIN_DIGITS = 6;
+import { formatBinCode } from '../../sync/rules/index.js';
+import { parseBinNumber } from '../public/scripts/codeText.js';
 
-/** Converts text to upper case without spaces, colons and dashes: `04:a2` is `04A2`. */
-export function toSearchKey(text) {
-  return text.replace(/[\s:\p{Dash}]/gu, '').toUpperCase();
+/** Normalizes search text with the SQL function that normalizes the stored values. */
+export async function querySearchKey(client, text) {
+  const { rows } = await client.query('SELECT to_search_key($1) AS key', [
+    text,
+  ]);
+  return rows[0].key;
 }
 
 // Blank text gives a null pattern, which matches no row.
@@ -22,6 +26,6 @@ export function toPrefixPattern(text) {
 
 /** Returns `B-000123` for `123`, `b-123` or `B000123`, and null for other text. */
 export function parseBinCode(text) {
-  const digits = /^B?0*(\d+)$/.exec(toSearchKey(text))?.[1];
-  return digits ? `B-${digits.padStart(BIN_CODE_MIN_DIGITS, '0')}` : null;
+  const binNumber = parseBinNumber(text);
+  return binNumber ? formatBinCode(binNumber) : null;
 }

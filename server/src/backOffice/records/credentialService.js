@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
 import { hashPassword } from '../../auth/passwords.js';
+import { clearSignInFailures } from '../../auth/signInLimiter.js';
 import { normalizeUsername } from '../../auth/usernames.js';
 import { writeRecord } from './recordService.js';
 
@@ -44,8 +45,16 @@ export async function writeRecordWithPassword(
   return { ...outcome, credentials: { username, displayName, password } };
 }
 
-/** Gives an account a generated password. A database trigger ends its sessions. */
-export function resetPassword(context, type, id) {
-  const change = { id, verb: 'Reset the password of' };
-  return writeRecordWithPassword(context, type, change);
+/**
+ * Gives an account a generated password and lifts its sign-in block. A database
+ * trigger ends its sessions.
+ * @param {'farm' | 'staff'} limiterKeyPrefix As given to `createSignInLimiter`.
+ */
+export function resetPassword(context, type, id, limiterKeyPrefix) {
+  return writeRecordWithPassword(context, type, {
+    id,
+    verb: 'Reset the password of',
+    beforeUpdate: (client, { username }) =>
+      clearSignInFailures(client, limiterKeyPrefix, username),
+  });
 }

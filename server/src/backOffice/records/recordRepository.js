@@ -10,7 +10,7 @@ async function selectRecord(client, table, id, lockClause) {
 }
 
 /** Finds a row of `table` by ID. */
-export function findRecord(client, table, id) {
+export function findRecordById(client, table, id) {
   return selectRecord(client, table, id, '');
 }
 

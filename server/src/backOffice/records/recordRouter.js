@@ -1,18 +1,19 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { requireFound } from '../http/errors.js';
-import { createFormHandler } from '../http/forms.js';
+import { addActionRoute, createFormHandler } from '../http/forms.js';
 import {
   farmListQuerySchema,
   parseParameters,
   uuidSchema,
 } from '../http/validation.js';
 import { renderPage } from '../http/views.js';
-import { findRecord } from './recordRepository.js';
+import { findRecordById } from './recordRepository.js';
 import {
   createRecord,
   deactivateRecord,
   editRecord,
+  getEditableFields,
   reactivateRecord,
 } from './recordService.js';
 
@@ -56,15 +57,23 @@ export function createRecordRouter(pool, options) {
 
   async function showEditForm(request, response) {
     const record = requireFound(
-      await findRecord(pool, type.table, getRecordId(request)),
+      await findRecordById(pool, type.table, getRecordId(request)),
     );
-    await renderView(response, 'form', { record, initialValues: record });
+    await renderView(response, 'form', {
+      record,
+      initialValues: record,
+      editableFields: getEditableFields(type),
+    });
+  }
+
+  function createChangeHandler(changeRecord) {
+    const applyChange = (context, request) =>
+      changeRecord(context, getRecordId(request), request.body);
+    return createFormHandler(pool, showEditForm, applyChange);
   }
 
   function addChangeRoute(path, changeRecord) {
-    const applyChange = (context, request) =>
-      changeRecord(context, getRecordId(request), request.body);
-    router.post(path, createFormHandler(pool, showEditForm, applyChange));
+    addActionRoute(router, path, createChangeHandler(changeRecord));
   }
 
   router.get('/', async (request, response) => {
@@ -80,8 +89,11 @@ export function createRecordRouter(pool, options) {
     ),
   );
   router.get('/:id', showEditForm);
-  addChangeRoute('/:id', (context, id, form) =>
-    editRecord(context, type, id, form),
+  router.post(
+    '/:id',
+    createChangeHandler((context, id, form) =>
+      editRecord(context, type, id, form),
+    ),
   );
   addChangeRoute('/:id/deactivate', (context, id) =>
     deactivateRecord(context, type, id),

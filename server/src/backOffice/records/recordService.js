@@ -1,6 +1,11 @@
 import { withTransaction } from '../../database/transaction.js';
 import { insertAuditEntry } from '../audit/auditRepository.js';
-import { createFieldError, requireFound } from '../http/errors.js';
+import {
+  createConflictError,
+  createFieldError,
+  requireFound,
+} from '../http/errors.js';
+import { getEditedValues, isFormStale } from '../http/originalValues.js';
 import { parseForm } from '../http/validation.js';
 import { lockRecord, saveRecord } from './recordRepository.js';
 
@@ -19,8 +24,11 @@ import { lockRecord, saveRecord } from './recordRepository.js';
  * @property {Function} [assertCanDeactivate] Takes `(client, id, actor)` and throws to refuse.
  */
 
+function formatValue(value) {
+  return value === '' ? '(blank)' : value;
+}
+
 function describeChanges({ auditedFields }, previous, record) {
-  const formatValue = value => (value === '' ? '(blank)' : value);
   return Object.entries(auditedFields)
     .filter(([name]) => record[name] !== (previous?.[name] ?? ''))
     .map(([name, label]) => {
@@ -35,17 +43,19 @@ function describeChanges({ auditedFields }, previous, record) {
  *
  * @param {import('../audit/auditRepository.js').ChangeContext} context
  * @param {RecordType} type
- * @param {{id?: string, fields: object, verb: string, assertAllowed?: Function}} change
+ * @param {{id?: string, fields: object, verb: string, assertAllowed?: Function, beforeUpdate?: Function}} change
  *   `assertAllowed(client)` runs first in the transaction and throws to refuse.
+ *   `beforeUpdate(client, previous)` runs once the existing record is locked.
  * @returns {Promise<import('../http/forms.js').FormOutcome & {record: object}>}
  */
 export async function writeRecord(context, type, change) {
-  const { id, fields, verb, assertAllowed } = change;
+  const { id, fields, verb, assertAllowed, beforeUpdate } = change;
   try {
     return await withTransaction(context.pool, async client => {
       await assertAllowed?.(client);
       const previous =
         id && requireFound(await lockRecord(client, type.table, id));
+      await beforeUpdate?.(client, previous);
       const record = await saveRecord(client, type.table, {
         ...previous,
         ...fields,
@@ -74,10 +84,34 @@ export function createRecord(context, type, form) {
   return writeRecord(context, type, { fields, verb: 'Created' });
 }
 
-/** Changes a record's editable fields and ignores any others in `form`. */
+/** Returns the names of the fields that a record's form can change. */
+export function getEditableFields(type) {
+  return Object.keys(type.editSchema.shape);
+}
+
+// The refused form keeps the user's edits; its other fields show the current values.
+function assertFormIsCurrent(type, form, record) {
+  const fieldNames = getEditableFields(type);
+  if (isFormStale(form, record, fieldNames)) {
+    const currentValues = fieldNames
+      .map(name => `${type.auditedFields[name]}: ${formatValue(record[name])}`)
+      .join(' · ');
+    throw createConflictError(
+      `This ${type.label} has changed since you opened it (${currentValues}). Nothing was saved. Check your changes and save again.`,
+      getEditedValues(form, fieldNames),
+    );
+  }
+}
+
+/** Changes a record's editable fields and ignores any others. Refuses a stale `form`. */
 export function editRecord(context, type, id, form) {
-  const fields = parseForm(type.editSchema, form);
-  return writeRecord(context, type, { id, fields, verb: 'Updated' });
+  return writeRecord(context, type, {
+    id,
+    fields: parseForm(type.editSchema, form),
+    verb: 'Updated',
+    beforeUpdate: (client, previous) =>
+      assertFormIsCurrent(type, form, previous),
+  });
 }
 
 /** Deactivates a record, unless its type refuses. */

@@ -5,10 +5,9 @@ const EXPLANATIONS = {
       'Ask the farm to give this batch its own dispatch number and submit it again.',
   },
   bins_unavailable: {
-    cause:
-      'Some of its bins were on another load, had not been returned, or are no longer this farm’s.',
+    cause: 'Some of its bins were not available.',
     remedy:
-      'Return any of those bins that are still out, then ask the farm to review the batch and submit it again.',
+      'Follow the advice for each of those bins, then ask the farm to review the batch and submit it again.',
   },
   batch_not_draft: {
     cause: 'Someone else on the farm had already submitted this batch.',

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { createFormHandler } from '../http/forms.js';
+import { addActionRoute, createFormHandler } from '../http/forms.js';
 import { renderPage } from '../http/views.js';
 import {
   dismissRefusal,
@@ -20,7 +20,7 @@ export function createRefusalRouter(pool) {
     (context, { params }) => dismissRefusal(context, parseRefusalKey(params)),
   );
 
-  return Router()
-    .get('/:farmId/:id', showRefusal)
-    .post('/:farmId/:id/dismiss', handleDismiss);
+  const router = Router().get('/:farmId/:id', showRefusal);
+  addActionRoute(router, '/:farmId/:id/dismiss', handleDismiss);
+  return router;
 }

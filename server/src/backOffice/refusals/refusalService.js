@@ -4,37 +4,44 @@ import { insertAuditEntry } from '../audit/auditRepository.js';
 import { findBinsByIds } from '../bins/binRepository.js';
 import { createConflictError, requireFound } from '../http/errors.js';
 import { parseParameters, uuidSchema } from '../http/validation.js';
-import { explainRefusal } from './explanations.js';
+import { getTagConflictsOfBins } from '../tagConflicts/tagConflictService.js';
+import { explainUnavailableBin } from './binExplanations.js';
 import {
   findRefusedSubmit,
-  listRefusedSubmits,
   lockOpenRefusal,
   resolveRefusal,
 } from './refusalRepository.js';
 
 const refusalKeySchema = z.object({ farmId: uuidSchema, id: uuidSchema });
 
-function addExplanation(refusal) {
-  return { ...refusal, ...explainRefusal(refusal.reason) };
-}
-
 /** Parses the `{farmId, id}` that identify a refused operation in a URL path. */
 export function parseRefusalKey(pathParameters) {
   return parseParameters(refusalKeySchema, pathParameters);
 }
 
-/** Reads a page of open refused submits, each with its cause and remedy. */
-export async function getRefusalPage(pool, search, cursors) {
-  const page = await listRefusedSubmits(pool, search, cursors);
-  return { ...page, rows: page.rows.map(addExplanation) };
-}
-
-/** Returns a refused submit with its cause, its remedy and the bins that blocked it. */
+/** Returns a refused submit with one of its `lines` for each bin of the load. */
 export async function getRefusal(pool, key) {
   const refusal = requireFound(await findRefusedSubmit(pool, key));
-  const { farmId, unavailableBinIds } = refusal;
-  const unavailableBins = await findBinsByIds(pool, farmId, unavailableBinIds);
-  return { ...addExplanation(refusal), unavailableBins };
+  const { farmId, listedBinIds, unavailableBinIds } = refusal;
+  const binIds = listedBinIds.filter(
+    binId => uuidSchema.safeParse(binId).success,
+  );
+  const [bins, tagConflicts] = await Promise.all([
+    findBinsByIds(pool, farmId, binIds),
+    getTagConflictsOfBins(pool, farmId, binIds),
+  ]);
+  const lines = binIds.map(binId => {
+    const line = {
+      bin: bins.find(bin => bin.id === binId),
+      tagConflict: tagConflicts.find(
+        conflict => conflict.refusedBinId === binId,
+      ),
+    };
+    return unavailableBinIds.includes(binId)
+      ? { ...line, ...explainUnavailableBin(line) }
+      : line;
+  });
+  return { ...refusal, binCount: listedBinIds.length, lines };
 }
 
 /** Takes a refused submit off the Intake list. */

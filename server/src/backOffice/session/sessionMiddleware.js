@@ -63,9 +63,9 @@ export function requireStaff(request, response, next) {
     next();
     return;
   }
-  const query =
-    request.method === 'GET'
-      ? `?${new URLSearchParams({ next: request.originalUrl })}`
-      : '';
-  response.redirect(303, `/office/sign-in${query}`);
+  const query = new URLSearchParams({ next: request.originalUrl });
+  if (request.method === 'POST') {
+    query.set('unsaved', 'true');
+  }
+  response.redirect(303, `/office/sign-in?${query}`);
 }

@@ -1,12 +1,11 @@
 import { Router } from 'express';
 import { FormError } from '../http/errors.js';
-import { applyFormError } from '../http/forms.js';
+import { addActionRoute, applyFormError } from '../http/forms.js';
 import { renderPage } from '../http/views.js';
-import {
-  callSession,
-  requireCsrfToken,
-  requireStaff,
-} from './sessionMiddleware.js';
+import { callSession, requireCsrfToken } from './sessionMiddleware.js';
+
+const UNSAVED_FORM_ALERT =
+  'You were signed out. Nothing was saved. Sign in to go back and try again.';
 
 function getDestination({ query }) {
   return query.next?.startsWith('/office/') ? query.next : '/office/intake';
@@ -16,6 +15,9 @@ function showSignIn(request, response) {
   if (response.locals.staff && !response.locals.alert) {
     response.redirect(303, getDestination(request));
     return;
+  }
+  if (request.query.unsaved) {
+    response.locals.alert ??= UNSAVED_FORM_ALERT;
   }
   renderPage(response, 'signIn');
 }
@@ -27,6 +29,13 @@ function handleSignInError(error, request, response, next) {
       : error;
   applyFormError(response, refusal, request.body);
   next();
+}
+
+// An expired session has no token to compare, and nothing left to protect.
+function requireCsrfTokenIfSignedIn(request, response, next) {
+  return response.locals.staff
+    ? requireCsrfToken(request, response, next)
+    : next();
 }
 
 async function signOut(request, response) {
@@ -44,8 +53,9 @@ export function createSessionRouter(sessionService) {
     response.redirect(303, getDestination(request));
   }
 
-  return Router()
+  const router = Router()
     .get('/sign-in', requireCsrfToken, showSignIn)
-    .post('/sign-in', requireCsrfToken, signIn, handleSignInError, showSignIn)
-    .post('/sign-out', requireStaff, requireCsrfToken, signOut);
+    .post('/sign-in', requireCsrfToken, signIn, handleSignInError, showSignIn);
+  addActionRoute(router, '/sign-out', [requireCsrfTokenIfSignedIn, signOut]);
+  return router;
 }

@@ -5,7 +5,7 @@ import { normalizeUsername } from '../../auth/usernames.js';
 import { FormError } from '../http/errors.js';
 import { formatCount } from '../http/formatters.js';
 import { defineRequiredText, parseForm } from '../http/validation.js';
-import { findRecord } from '../records/recordRepository.js';
+import { findRecordById } from '../records/recordRepository.js';
 import { findStaffByUsername } from '../staff/staffRepository.js';
 
 const signInSchema = z.object({
@@ -54,7 +54,7 @@ export function createSessionService(pool) {
 
   /** Resolves to the staff member, or null after a password change or deactivation. */
   async function findStaff({ staffId, credentialVersion }) {
-    const staff = await findRecord(pool, 'staff_accounts', staffId);
+    const staff = await findRecordById(pool, 'staff_accounts', staffId);
     if (staff?.credentialVersion !== credentialVersion) {
       return null;
     }

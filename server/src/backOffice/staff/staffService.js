@@ -94,7 +94,7 @@ export function resetStaffPassword(context, id) {
   if (id === context.actor.id) {
     throw createConflictError('Use Change password for your own account.');
   }
-  return resetPassword(context, STAFF_RECORD_TYPE, id);
+  return resetPassword(context, STAFF_RECORD_TYPE, id, 'staff');
 }
 
 /**

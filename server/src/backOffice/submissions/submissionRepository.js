@@ -18,7 +18,7 @@ export async function findSubmission(client, submissionId) {
 export async function findBatchOfSubmission(client, { farmId, batchId }) {
   const [batch] = await queryRecords(
     client,
-    `SELECT events, omitted_bin_ids, submissions.id AS latest_submission_id
+    `SELECT events, submissions.id AS latest_submission_id
      FROM batches JOIN submissions ON submissions.farm_id = batches.farm_id
        AND batch_id = batches.id AND submission_number = submission_count
      WHERE batches.farm_id = $1 AND batches.id = $2`,

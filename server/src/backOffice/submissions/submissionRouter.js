@@ -1,9 +1,8 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { createFormHandler } from '../http/forms.js';
-import { listQuerySchema, parseParameters } from '../http/validation.js';
+import { addActionRoute, createFormHandler } from '../http/forms.js';
+import { parseParameters } from '../http/validation.js';
 import { renderPage } from '../http/views.js';
-import { parseBinCode, toSearchKey } from '../queries/searchText.js';
 import {
   REJECTION_CATEGORIES,
   acceptSubmission,
@@ -18,25 +17,12 @@ function getSubmissionId(request) {
   return parseParameters(pathSchema, request.params).id;
 }
 
-function filterManifestLines(lines, searchText) {
-  const code = parseBinCode(searchText);
-  const tagPrefix = toSearchKey(searchText);
-  return lines.filter(
-    line =>
-      line.code === code ||
-      [line.tagA, line.tagB].some(tagId => tagId.startsWith(tagPrefix)),
-  );
-}
-
 /** Creates the routes under `/office/intake/submissions`. */
 export function createSubmissionRouter(pool) {
   async function showSubmission(request, response) {
-    const query = parseParameters(listQuerySchema, request.query);
     const details = await getSubmissionDetails(pool, getSubmissionId(request));
     renderPage(response, 'submission/show', {
       ...details,
-      query,
-      matchingLines: filterManifestLines(details.lines, query.q),
       rejectionCategories: REJECTION_CATEGORIES,
     });
   }
@@ -52,10 +38,15 @@ export function createSubmissionRouter(pool) {
     );
   }
 
-  return Router()
+  const router = Router()
     .get('/:id', showSubmission)
-    .get('/:id/manifest', showPrintableManifest)
-    .post('/:id/accept', createChangeHandler(acceptSubmission))
-    .post('/:id/reject', createChangeHandler(rejectSubmission))
-    .post('/:id/return', createChangeHandler(returnSubmissionBins));
+    .get('/:id/manifest', showPrintableManifest);
+  addActionRoute(router, '/:id/accept', createChangeHandler(acceptSubmission));
+  addActionRoute(router, '/:id/reject', createChangeHandler(rejectSubmission));
+  addActionRoute(
+    router,
+    '/:id/return',
+    createChangeHandler(returnSubmissionBins),
+  );
+  return router;
 }

@@ -29,9 +29,6 @@ export async function getSubmissionDetails(pool, submissionId) {
   const submission = await getSubmission(pool, submissionId);
   const batch = await findBatchOfSubmission(pool, submission);
   const lines = await listManifestLines(pool, submission);
-  // Each submit starts the batch's omitted bins afresh.
-  const omittedBinIds =
-    batch.latestSubmissionId === submission.id ? batch.omittedBinIds : [];
   const outCount =
     submission.status === 'accepted'
       ? lines.filter(line => line.isOut).length
@@ -42,7 +39,11 @@ export async function getSubmissionDetails(pool, submissionId) {
     lines,
     outCount,
     binTypeSummary: summarizeBinTypes(lines),
-    omittedBins: await findBinsByIds(pool, submission.farmId, omittedBinIds),
+    omittedBins: await findBinsByIds(
+      pool,
+      submission.farmId,
+      submission.omittedBinIds,
+    ),
     farmOptions: outCount > 0 ? await listFarmOptions(pool) : [],
   };
 }

@@ -8,7 +8,7 @@ const IS_OPEN = `resolved_at IS NULL
   AND NOT EXISTS (SELECT FROM bins WHERE farm_id = result.farm_id AND id = result.entity_id)`;
 
 const TAG_CONFLICTS = `
-  SELECT result.farm_id, result.id, received_at, author_name,
+  SELECT result.farm_id, result.id, entity_id AS refused_bin_id, received_at, author_name,
     ARRAY[payload ->> 'tagA', payload ->> 'tagB'] AS tag_ids,
     ${IS_OPEN} AS is_open, resolved_at, resolved_by_name, resolution,
     farms.name AS farm_name, grower_code
@@ -39,4 +39,14 @@ export async function findTagConflict(client, { farmId, id }) {
     [farmId, id],
   );
   return conflict;
+}
+
+/** Finds the conflicts of a farm's attempts to register `binIds`, the open or newest first. */
+export function findTagConflictsByBinIds(client, farmId, binIds) {
+  return queryRecords(
+    client,
+    `${TAG_CONFLICTS} AND result.status <> 'ok' AND result.farm_id = $1 AND entity_id = ANY($2)
+     ORDER BY is_open DESC, received_at DESC`,
+    [farmId, binIds],
+  );
 }

@@ -1,15 +1,15 @@
 import { Router } from 'express';
-import { createFormHandler } from '../http/forms.js';
+import { addActionRoute, createFormHandler } from '../http/forms.js';
 import { listQuerySchema, parseParameters } from '../http/validation.js';
 import { renderPage } from '../http/views.js';
 import { parseRefusalKey } from '../refusals/refusalService.js';
 import {
+  BIN_LOCATION_FIELDS,
   dismissTagConflict,
-  getTagConflict,
-  getTagConflictPage,
   moveConflictBin,
   retireConflictBin,
-} from './tagConflictService.js';
+} from './resolutionService.js';
+import { getTagConflict, getTagConflictPage } from './tagConflictService.js';
 
 /** Creates the routes under `/office/tag-conflicts`. */
 export function createTagConflictRouter(pool) {
@@ -24,19 +24,26 @@ export function createTagConflictRouter(pool) {
       pool,
       parseRefusalKey(request.params),
     );
-    renderPage(response, 'tagConflicts/show', { conflict });
+    renderPage(response, 'tagConflicts/show', {
+      conflict,
+      binLocationFields: BIN_LOCATION_FIELDS,
+    });
   }
 
-  function createResolutionHandler(resolveConflict) {
-    return createFormHandler(pool, showConflict, (context, { params, body }) =>
-      resolveConflict(context, parseRefusalKey(params), body.binId),
+  const router = Router().get('/', showList).get('/:farmId/:id', showConflict);
+
+  function addResolutionRoute(action, resolveConflict) {
+    const handler = createFormHandler(
+      pool,
+      showConflict,
+      (context, { params, body }) =>
+        resolveConflict(context, parseRefusalKey(params), body),
     );
+    addActionRoute(router, `/:farmId/:id/${action}`, handler);
   }
 
-  return Router()
-    .get('/', showList)
-    .get('/:farmId/:id', showConflict)
-    .post('/:farmId/:id/move', createResolutionHandler(moveConflictBin))
-    .post('/:farmId/:id/retire', createResolutionHandler(retireConflictBin))
-    .post('/:farmId/:id/dismiss', createResolutionHandler(dismissTagConflict));
+  addResolutionRoute('move', moveConflictBin);
+  addResolutionRoute('retire', retireConflictBin);
+  addResolutionRoute('dismiss', dismissTagConflict);
+  return router;
 }

@@ -1,6 +1,7 @@
 import { queryRecords } from '../../database/recordMapping.js';
+import { normalizeCode } from '../public/scripts/codeText.js';
 import { queryPage } from '../queries/pagination.js';
-import { parseBinCode, toSearchKey } from '../queries/searchText.js';
+import { parseBinCode } from '../queries/searchText.js';
 
 /**
  * What a trace follows: a bin by its code, or a dispatch number.
@@ -32,10 +33,10 @@ export function findTraceSubjects(client, searchText) {
        SELECT 2, 'bin', code FROM submission_bins WHERE tag_a = $2 OR tag_b = $2
        UNION ALL
        SELECT 3, 'dispatch', fruit_dispatch_number FROM submissions
-       WHERE to_search_key(fruit_dispatch_number) = $2
+       WHERE to_search_key(fruit_dispatch_number) = to_search_key($3)
      ) AS match
      GROUP BY kind, name ORDER BY min(rank), name`,
-    [parseBinCode(searchText), toSearchKey(searchText)],
+    [parseBinCode(searchText), normalizeCode(searchText), searchText],
   );
 }
 

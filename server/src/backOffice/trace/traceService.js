@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { listBinRecords } from '../bins/binRepository.js';
 import { listQuerySchema } from '../http/validation.js';
-import { toSearchKey } from '../queries/searchText.js';
+import { normalizeCode } from '../public/scripts/codeText.js';
+import { listRefusedSubmitsByDispatchNumber } from '../refusals/refusalRepository.js';
 import { countOpenTagConflicts } from '../tagConflicts/tagConflictRepository.js';
 import {
   findTraceSubjects,
@@ -25,12 +26,18 @@ async function getBinHistory(pool, code) {
   };
 }
 
-/** Traces a tag ID, bin code or dispatch number. Without a match, `subject` is undefined. */
+/**
+ * Traces a tag ID, bin code or dispatch number. `subject` is undefined if no
+ * bin or submission matches; `refusalPage` can have rows even then.
+ */
 export async function getTrace(pool, query) {
-  const subjects = await findTraceSubjects(pool, query.q);
+  const [subjects, refusalPage] = await Promise.all([
+    findTraceSubjects(pool, query.q),
+    listRefusedSubmitsByDispatchNumber(pool, query.q),
+  ]);
   const subject = subjects[query.match];
   if (!subject) {
-    return {};
+    return { refusalPage };
   }
   const [totals, page, binHistory] = await Promise.all([
     getTripTotals(pool, subject),
@@ -42,7 +49,8 @@ export async function getTrace(pool, query) {
     subject,
     totals,
     page,
-    searchKey: toSearchKey(query.q),
+    refusalPage,
+    searchedTagId: normalizeCode(query.q),
     ...binHistory,
   };
 }

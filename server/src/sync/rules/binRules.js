@@ -8,7 +8,8 @@ const UNKNOWN_BIN_TYPE = createPayloadError(
   'payload.binTypeId must be the ID of a bin type',
 );
 
-function formatBinCode(binNumber) {
+/** Formats a bin number as its code: 123 is `B-000123`. */
+export function formatBinCode(binNumber) {
   return `B-${String(binNumber).padStart(BIN_CODE_MIN_DIGITS, '0')}`;
 }
 

@@ -1,5 +1,7 @@
 /* global document, window */
 
+import { normalizeCode, parseBinNumber } from './codeText.js';
+
 const REPEAT_SUBMIT_DELAY_MS = 5000;
 
 // The server ignores a repeated form, but the browser would discard the first
@@ -25,6 +27,38 @@ function reloadRestoredPage(event) {
   }
 }
 
+function isMatchingBin({ code, tagA, tagB }, searchText) {
+  const binNumber = parseBinNumber(code);
+  const prefix = normalizeCode(searchText);
+  return (
+    binNumber === parseBinNumber(searchText) ||
+    [binNumber, normalizeCode(code), tagA, tagB].some(value =>
+      value.startsWith(prefix),
+    )
+  );
+}
+
+// Rows are only hidden, so ticked bins and the page's other fields keep their values.
+function filterManifest(event) {
+  const searchText = event.target.value.trim();
+  const manifest = event.target.closest('.manifest');
+  const rows = [...manifest.querySelectorAll('tbody tr')];
+  for (const row of rows) {
+    row.hidden = !isMatchingBin(row.dataset, searchText);
+  }
+  const matchCount = rows.filter(row => !row.hidden).length;
+  const noMatchMessage = document.getElementById('manifest-no-match');
+  noMatchMessage.hidden = matchCount > 0;
+  noMatchMessage.querySelector('a').search = new URLSearchParams({
+    q: searchText,
+  });
+  document.getElementById('manifest-match-count').textContent = matchCount;
+  manifest.classList.toggle('is-filtered', searchText !== '');
+}
+
+document
+  .getElementById('manifest-filter')
+  ?.addEventListener('input', filterManifest);
 document.addEventListener('submit', preventDoubleSubmit);
 document
   .getElementById('print-button')

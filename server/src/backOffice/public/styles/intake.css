@@ -73,7 +73,9 @@
 }
 
 .manifest:has([open]) .when-collapsed,
-.manifest:not(:has([open])) .when-expanded {
+.manifest:not(:has([open]), .is-filtered) .when-expanded,
+.manifest.is-filtered .when-unfiltered,
+.manifest:not(.is-filtered) .when-filtered {
   display: none;
 }
 
