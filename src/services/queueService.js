@@ -56,7 +56,7 @@ export const listQueueEntries = ({ database }, page) =>
     }));
   });
 
-// Every later operation depends on a refused creation, so those share its fate.
+// Every later operation depends on a refused creation, so all of them are included.
 const listRefusedOperations = async (connection, entityId) => {
   const operations = await listRecordOperations(connection, [entityId]);
   const stoppedOperations = operations.filter(isStopped);

@@ -29,6 +29,7 @@ const ScreenList = ({
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      windowSize={7}
       contentContainerStyle={styles.fill}
       renderItem={renderRow}
       ListHeaderComponent={

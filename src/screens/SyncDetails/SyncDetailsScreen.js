@@ -9,10 +9,16 @@ import { useLastSyncText } from '../common/useLastSyncText';
 import SyncNowButton from '../common/SyncNowButton';
 import { usePasswordPrompt } from '../SignIn/usePasswordPrompt';
 import RefusedEntryCard from './RefusedEntryCard';
+import RefusedScansBanner from './RefusedScansBanner';
 import SyncStatePanel from './SyncStatePanel';
 import WaitingEntryRow from './WaitingEntryRow';
 
 const isRefused = entry => entry.operations.some(isStopped);
+
+const isRefusedScan = entry =>
+  entry.operations.every(
+    operation => isStopped(operation) && operation.action === 'addBin',
+  );
 
 /** What is waiting to be sent and what was refused, one entry for each bin or batch. */
 const SyncDetailsScreen = ({ navigation }) => {
@@ -20,6 +26,7 @@ const SyncDetailsScreen = ({ navigation }) => {
   const query = useQueueEntries();
   const downloadProgress = useSyncValue('downloadProgress');
   const lastSyncText = useLastSyncText();
+  const refusedScans = query.data?.filter(isRefusedScan) ?? [];
   usePasswordPrompt();
 
   const renderEntry = ({ item, index }) =>
@@ -61,6 +68,7 @@ const SyncDetailsScreen = ({ navigation }) => {
       footer={<SyncNowButton />}
     >
       {downloadProgress && <DownloadProgressCard />}
+      {refusedScans.length > 1 && <RefusedScansBanner entries={refusedScans} />}
     </ScreenLayout>
   );
 };

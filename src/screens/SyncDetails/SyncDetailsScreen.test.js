@@ -10,6 +10,7 @@ import {
   setUpTwoDevices,
 } from '../../../test/support/scenarios';
 import { syncDevices } from '../../../test/support/testDevice';
+import { FARM } from '../../../test/support/testServer';
 import { editBatch } from '../../services/batchService';
 
 const renderSyncDetails = async device => {
@@ -84,4 +85,44 @@ test('a refused edit still shows what was typed, with the reason', async () => {
 
   expect(screen.getByText('Gate code 1234')).toBeVisible();
   expect(screen.getByText(/already been submitted/)).toBeVisible();
+});
+
+test('a batch whose creation was refused offers Retry although it has a refused submit', async () => {
+  const { api, device, bins } = await setUpDevice({ binCount: 1 });
+  await device.submitBins(bins);
+  api.setFailure({ kind: 'http', status: 400, count: 1 });
+
+  await renderSyncDetails(device);
+
+  expect(screen.getByText('Save batch 1')).toBeVisible();
+  expect(queryButton('Review')).toBeNull();
+});
+
+describe('with several refused scans', () => {
+  const renderRefusedScans = async () => {
+    const { api, device, batchId, bins } = await setUpTwoDevices({
+      binCount: 3,
+    });
+    await device.scanBins(batchId, bins);
+    api.setFailure({ kind: 'http', status: 400, count: 1 });
+    await renderSyncDetails(device);
+    return api;
+  };
+
+  test('Retry all sends each of them again', async () => {
+    const api = await renderRefusedScans();
+
+    await pressButton('Retry all');
+
+    expect(api.listBatches(FARM.id)[0].binIds).toHaveLength(3);
+  });
+
+  test('Discard all takes one confirmation', async () => {
+    await renderRefusedScans();
+
+    await pressButton('Discard all');
+    await pressButton('Discard all');
+
+    expect(screen.getByText('Nothing is waiting')).toBeVisible();
+  });
 });

@@ -83,4 +83,12 @@ export default {
     other_reason:
       'The processor’s system could not take this change. Retry, or contact support.',
   },
+  scans: {
+    title_one: '{{count, number}} scan was refused',
+    title_other: '{{count, number}} scans were refused',
+    discard: 'Discard all',
+    retry: 'Retry all',
+    discard_message:
+      'Discarding them leaves each bin where the processor has it.',
+  },
 };

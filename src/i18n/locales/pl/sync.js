@@ -85,4 +85,14 @@ export default {
     other_reason:
       'System przetwórni nie przyjął tej zmiany. Ponów lub skontaktuj się z pomocą.',
   },
+  scans: {
+    title_one: 'Nie przyjęto {{count, number}} skanu',
+    title_few: 'Nie przyjęto {{count, number}} skanów',
+    title_many: 'Nie przyjęto {{count, number}} skanów',
+    title_other: 'Nie przyjęto {{count, number}} skanów',
+    discard: 'Porzuć wszystkie',
+    retry: 'Ponów wszystkie',
+    discard_message:
+      'Po porzuceniu każda skrzynia zostanie tam, gdzie ma ją przetwórnia.',
+  },
 };

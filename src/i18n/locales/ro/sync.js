@@ -84,4 +84,13 @@ export default {
     other_reason:
       'Sistemul procesatorului nu a acceptat modificarea. Reîncearcă sau contactează asistența.',
   },
+  scans: {
+    title_one: '{{count, number}} scanare a fost refuzată',
+    title_few: '{{count, number}} scanări au fost refuzate',
+    title_other: '{{count, number}} de scanări au fost refuzate',
+    discard: 'Abandonează tot',
+    retry: 'Reîncearcă tot',
+    discard_message:
+      'Dacă le abandonezi, fiecare ladă rămâne unde o are procesatorul.',
+  },
 };
