@@ -79,11 +79,20 @@ export const createSyncScheduler = runtime => {
   const refreshConnectivity = async () =>
     publishStatus({ isConnected: await connectivity.refresh() });
 
+  // Unlike a retry or a local write, connectivity, the foreground and the interval
+  // ask again for an expired session's password.
+  const handleExternalTrigger = () => {
+    if (getStatus().isConnected) {
+      requestPasswordIfExpired();
+    }
+    return syncIfConnected();
+  };
+
   const retryTimer = createTimer(clock, syncIfConnected);
 
   const intervalTimer = createTimer(clock, () => {
     intervalTimer.start(SYNC_INTERVAL_MS);
-    return syncIfConnected();
+    return handleExternalTrigger();
   });
 
   const localWriteTimer = createTimer(clock, async () => {
@@ -104,7 +113,7 @@ export const createSyncScheduler = runtime => {
       failedCycleCount = 0;
       unsubscribeFromConnectivity = connectivity.subscribe(isConnected => {
         publishStatus({ isConnected });
-        syncIfConnected();
+        handleExternalTrigger();
       });
       intervalTimer.start(SYNC_INTERVAL_MS);
       syncIfConnected();
@@ -130,10 +139,7 @@ export const createSyncScheduler = runtime => {
 
     handleForeground: async () => {
       await refreshConnectivity();
-      if (getStatus().isConnected) {
-        requestPasswordIfExpired();
-        await cycleRunner.requestRun();
-      }
+      await handleExternalTrigger();
     },
 
     handleLocalWrite: () => {

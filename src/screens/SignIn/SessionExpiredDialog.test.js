@@ -17,6 +17,7 @@ const renderDialogWithPendingBatch = async () => {
   await pressButton('New batch');
   await pressButton('Go back');
   await expireSession(scenario);
+  return scenario;
 };
 
 const submitPassword = async password => {
@@ -53,6 +54,15 @@ test('Sync now asks again', async () => {
   await pressButton('Keep working offline');
 
   await chooseMenuItem('Sync now');
+
+  expect(screen.getByText('Session expired')).toBeOnTheScreen();
+});
+
+test('a returning connection asks again', async () => {
+  const { app } = await renderDialogWithPendingBatch();
+  await pressButton('Keep working offline');
+
+  await app.triggerSync();
 
   expect(screen.getByText('Session expired')).toBeOnTheScreen();
 });
