@@ -29,7 +29,6 @@ export { default as ErrorLine } from './feedback/ErrorLine';
 export { default as ErrorView } from './feedback/ErrorView';
 export { default as HintLine } from './feedback/HintLine';
 export { default as LoadingView } from './feedback/LoadingView';
-export { default as MessageView } from './feedback/MessageView';
 export { default as ChoiceChips } from './form/ChoiceChips';
 export { default as PasswordField } from './form/PasswordField';
 export { default as RadioCard } from './form/RadioCard';

@@ -1,4 +1,3 @@
-import { v4 as createUuid } from 'uuid';
 import { getNextLocalNumber } from '../database/batchRepository';
 import { listBinsInBatch } from '../database/binRepository';
 import { listStoppedOperations } from '../database/operationRepository';
@@ -13,6 +12,7 @@ import {
   discardOperations,
   enqueueOperations,
 } from '../sync/operationQueue';
+import { createId } from '../utils/createId';
 import { readBatchDetail } from './batchQueryService';
 import { createRemoveChange } from './loadingService';
 import { assertPermission, requireBatch, runLocalWrite } from './localWrite';
@@ -20,7 +20,7 @@ import { assertPermission, requireBatch, runLocalWrite } from './localWrite';
 /** @returns {Promise<{batchId: string}>} The new, empty draft. */
 export const createBatch = runtime =>
   runLocalWrite(runtime, async transaction => {
-    const batchId = createUuid();
+    const batchId = createId(transaction.clock);
     const localNumber = await getNextLocalNumber(transaction.connection);
     await enqueueOperations(transaction, [
       { action: 'createBatch', entityId: batchId, values: { localNumber } },

@@ -1,4 +1,3 @@
-import { v4 as createUuid } from 'uuid';
 import { findBatchById } from '../database/batchRepository';
 import { findBinByTagId } from '../database/binRepository';
 import { listStoppedOperations } from '../database/operationRepository';
@@ -15,6 +14,7 @@ import {
   discardOperations,
   enqueueOperations,
 } from '../sync/operationQueue';
+import { createId } from '../utils/createId';
 import { addBinInTransaction } from './loadingService';
 import { assertPermission, requireBin, runLocalWrite } from './localWrite';
 
@@ -69,7 +69,7 @@ export const registerBin = (
     assertMaxLengths(values, limits.bin);
     await assertTagsAvailable(transaction.connection, tagA, tagB);
 
-    const binId = createUuid();
+    const binId = createId(transaction.clock);
     await enqueueOperations(transaction, [
       { action: 'registerBin', entityId: binId, values },
     ]);

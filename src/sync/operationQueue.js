@@ -1,9 +1,9 @@
-import { v4 as createUuid } from 'uuid';
 import {
   deleteOperations,
   insertOperations,
   listRecordOperations,
 } from '../database/operationRepository';
+import { createId } from '../utils/createId';
 import { getNextOperationTimeMs } from './operationTime';
 import { rebuildOperationRecords } from './rebuildRecords';
 
@@ -17,7 +17,7 @@ export const enqueueOperations = async ({ connection, clock }, changes) => {
   const operations = changes.map(({ action, entityId, values }, index) => {
     const updatedAt = new Date(firstTimeMs + index).toISOString();
     return {
-      id: createUuid(),
+      id: createId(clock),
       action,
       entityId,
       payload: { ...values, updatedAt },
