@@ -37,7 +37,7 @@ export default {
     title_one: '{{count, number}} scanned bin was left off',
     title_other: '{{count, number}} scanned bins were left off',
     message:
-      'Scanned on another phone, but not on the confirmed list. Tell the processor about any that are on the lorry.',
+      'These are not on the confirmed list. Tell the processor about any that are on the lorry.',
   },
   view_contents_one: 'View {{count, number}} bin and notes',
   view_contents_other: 'View {{count, number}} bins and notes',

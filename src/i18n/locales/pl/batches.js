@@ -41,7 +41,7 @@ export default {
     title_many: 'Pominięto {{count, number}} zeskanowanych skrzyń',
     title_other: 'Pominięto {{count, number}} zeskanowanych skrzyń',
     message:
-      'Zeskanowane innym telefonem, ale nie ma ich na potwierdzonej liście. Powiadom przetwórnię, jeśli są na ciężarówce.',
+      'Nie ma ich na potwierdzonej liście. Powiadom przetwórnię, jeśli są na ciężarówce.',
   },
   view_contents_one: 'Zobacz {{count, number}} skrzynię i uwagi',
   view_contents_few: 'Zobacz {{count, number}} skrzynie i uwagi',

@@ -40,7 +40,7 @@ export default {
     title_few: '{{count, number}} lăzi scanate au rămas pe dinafară',
     title_other: '{{count, number}} de lăzi scanate au rămas pe dinafară',
     message:
-      'Scanate pe alt telefon, dar lipsesc din lista confirmată. Anunță procesatorul dacă sunt în camion.',
+      'Acestea lipsesc din lista confirmată. Anunță procesatorul dacă sunt în camion.',
   },
   view_contents_one: 'Vezi {{count, number}} ladă și observațiile',
   view_contents_few: 'Vezi {{count, number}} lăzi și observațiile',
