@@ -19,7 +19,9 @@ test('registering', async ({ phone, captureScreen }) => {
     'New this season. Tag B is beside the runner.',
   );
   await captureScreen('register-notes', 'Check and save');
-  await phone.tapButton('Change');
+  await phone.tapButton('Go back');
+  await captureScreen('register-both-tags', 'Both tags are read');
+  await phone.tapButton('Go back');
   await captureScreen('register-type', 'Choose a bin type');
   await phone.tapButton('Close');
   await captureScreen('register-discard', 'Leave without saving?');
@@ -63,4 +65,26 @@ test('on a new farm', async ({ phone, fakeApi, captureScreen }) => {
   await captureScreen('bins-empty', /^No bins yet/);
   await phone.tapButton('Register bin');
   await captureScreen('register-no-types', /^Bin types not yet downloaded/);
+});
+
+test('a failed read', async ({ phone, captureScreen }) => {
+  await phone.signIn(EMPTY_FARM.grower);
+  await phone.callStandIn('databaseDriver', 'setFailure', 'disk I/O error');
+  await phone.tapButton('Bins');
+  await captureScreen('bins-error', 'This could not be loaded');
+});
+
+test('a full disk', async ({ phone, captureScreen }) => {
+  await phone.signIn(EMPTY_FARM.grower);
+  await startRegistration(phone);
+  await phone.presentTag();
+  await phone.presentTag();
+  await phone.getByText('Check and save').waitFor();
+  await phone.callStandIn(
+    'databaseDriver',
+    'setFailure',
+    'database or disk is full',
+  );
+  await phone.tapButton('Save');
+  await captureScreen('register-disk-full', /storage is full/);
 });

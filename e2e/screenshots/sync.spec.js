@@ -5,6 +5,7 @@ import * as operations from '../../server/test/support/operations.js';
 import {
   chooseMenuItem,
   loadNewBatch,
+  openTab,
   registerBins,
   submitBatch,
 } from '../support/phoneFlows.js';
@@ -60,4 +61,33 @@ test('conflicts', async ({ phone, fakeApi, captureScreen }) => {
   await captureScreen('sync-details', /^Next attempt at/);
   await phone.getByText('Oldest first').scrollIntoViewIfNeeded();
   await captureScreen('sync-waiting', 'Waiting to send');
+});
+
+test('scans that arrive after the submit', async ({
+  phone,
+  fakeApi,
+  captureScreen,
+}) => {
+  await phone.tapButton('Scan bin');
+  await phone.presentTag(SEED_BINS[60].tagA);
+  await phone.presentTag(SEED_BINS[61].tagA);
+  await phone.getByText('B-000062').waitFor();
+  await fakeApi.pushOperations(HARVEST_FARM.logistics, [
+    operations.submitBatch(
+      createSeedId('batch 12'),
+      SEED_BINS.slice(191, 229).map(({ id }) => id),
+    ),
+  ]);
+  await phone.setConnected(true);
+  await captureScreen('scan-closed', 'This batch has been submitted');
+  await phone.tapButton('Go to Home');
+  await chooseMenuItem(phone, 'Sync details');
+  await captureScreen('sync-refused-scans', 'Retry all');
+  await phone.tapButton(/^Add B-000061/);
+  await captureScreen('bin-refused', 'A change to this bin was refused');
+  await phone.reload();
+  await phone.tapButton('Batches');
+  await openTab(phone, 'Submitted');
+  await phone.tapButton(/^Batch 12/);
+  await captureScreen('batch-omitted', '2 scanned bins were left off');
 });

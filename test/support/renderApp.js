@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { createFailingDriver } from '../../dev/failingDatabaseDriver';
 import { createFakeNfcReader } from '../../dev/fakeNfcReader';
 import i18n from '../../src/i18n';
 import { mockAppState } from './appState';
 import { addCleanup } from './cleanup';
 import { createTagId } from './deviceActions';
-import { createFailingDriver } from './testStorage';
 
 /**
  * Runs `callback` and waits for the app's reaction. The database driver, the fake

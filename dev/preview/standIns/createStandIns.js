@@ -2,6 +2,7 @@ import axios from 'axios';
 import { clear, createStore } from 'idb-keyval';
 import { createApi } from '../../../src/api/client';
 import { systemClock } from '../../../src/utils/systemClock';
+import { createFailingDriver } from '../../failingDatabaseDriver';
 import {
   createFakeConnectivity,
   requireConnection,
@@ -82,7 +83,9 @@ export const createStandIns = async ({ backend, storageName }) => {
     api: requireConnection(api, controls.connectivity),
     clock: systemClock,
     connectivity: controls.connectivity,
-    databaseDriver: await createBrowserDatabaseDriver(storage),
+    databaseDriver: createFailingDriver(
+      await createBrowserDatabaseDriver(storage),
+    ),
     keyStore: createBrowserKeyStore(storage),
     nfcReader: controls.nfcReader,
     wakeLock: { acquire() {}, release() {} },
